@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { round } from '../numbers.js';
+import { toInstant, toMs } from '../time.js';
+import { METRIC, QUANTITIES, unitOf } from '../units.js';
+
+const EARLIEST_DATE = '1970-01-01';
+const LATEST_DATE = '2199-12-31';
+
+/** The options of a zod refinement that carries a code of ours. */
+export const coded = (code, error) => ({ error, params: { code } });
+
+/** Counts as PostgreSQL does, so that an emoji is not two. */
+export const countCharacters = (value) => [...value].length;
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const isStorable = (value) => !value.includes('\0') && !/[\ud800-\udfff]/u.test(value);
+
+export const text = (max, base = z.string('Enter text')) =>
+  base
+    .refine(
+      (value) => value.length <= max || (value.length <= 2 * max && countCharacters(value) <= max),
+      coded('too_long', `Use at most ${max.toLocaleString('en')} characters`),
+    )
+    .refine(isStorable, coded('bad_character', 'This holds a character that cannot be saved'));
+
+/** Trimmed text that cannot be empty. */
+export const name = (max, message) => text(max, z.string(message).trim().min(1, message));
+
+export const id = z.guid('Not a valid id').toLowerCase();
+
+const inCalendar = [
+  (value) => toMs(value) >= toMs(EARLIEST_DATE) && toMs(value) <= toMs(LATEST_DATE),
+  coded('out_of_range', 'Check the year'),
+];
+
+export const date = z.iso.date('Enter a date').refine(...inCalendar);
+
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Enter a time' })
+  .refine(...inCalendar)
+  .transform((value) => toInstant(toMs(value)));
+
+export const number = ({ min, max, decimals = 0, unit = '' }) => {
+  const message = `Enter ${min} to ${max} ${unit}`.trim();
+  return (decimals === 0 ? z.int(message) : z.number(message))
+    .refine((value) => value >= min && value <= max, coded('out_of_range', message))
+    .transform((value) => round(value, decimals));
+};
+
+export const measure = ({ quantity, min, max }) =>
+  number({
+    min,
+    max,
+    decimals: QUANTITIES[quantity].storedDecimals,
+    unit: unitOf(quantity, METRIC).symbol,
+  });
+
+export const oneOf = (values) => z.enum(values, `Choose one of: ${values.join(', ')}`);
+
+/** Fields that null clears, and that stay as they are when left out. */
+export const clearable = (shapes) =>
+  Object.fromEntries(Object.entries(shapes).map(([field, shape]) => [field, shape.nullish()]));
+
+/** Each of the fields as null. */
+export const blank = (shapes) => Object.fromEntries(Object.keys(shapes).map((key) => [key, null]));
+
+/** What every synced record carries. The server adds the authors and `syncedAt`. */
+export const TRACKING = {
+  id,
+  updatedAt: instant,
+  deleted: z.boolean('Use true or false').optional(),
+};
