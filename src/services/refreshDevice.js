@@ -1,0 +1,60 @@
+import { createFormat } from '@cradlenote/core/format.js';
+import { Mutex } from 'async-mutex';
+import { applyReminders } from '../reminders/applyReminders.js';
+import { readReminders } from '../reminders/readReminders.js';
+import { readSnapshot } from '../widget/readSnapshot.js';
+
+const SHOWN_KINDS = ['baby', 'entry', 'notebookRecord', 'deviceState'];
+
+// Long enough for the screen to draw a save first, and for a burst of changes to become one.
+const SETTLE_MS = 150;
+
+// The open app and a background task may both ask, and an older reading must not finish last.
+const turns = new Mutex();
+
+/** Brings the reminders and the widget into line with an open logbook. */
+export const refreshDevice = ({ logbook, services, getSettings }) =>
+  turns.runExclusive(async () => {
+    const settings = await getSettings();
+    const format = createFormat({ units: settings.units, hour12: services.locale.hour12() });
+    const reading = { logbook, settings, format, now: services.clock.now() };
+    try {
+      await applyReminders(services, await readReminders(reading));
+    } finally {
+      await services.widget.update(await readSnapshot(reading));
+    }
+  });
+
+/** Refreshes the device after every change to what it shows, until stopped. */
+export const keepDeviceCurrent = ({ logbook, services, getSettings }) => {
+  let timer = null;
+
+  // A sign-out can close the database under a refresh. It also starts the next one, as does every
+  // change and return to the app, so a refresh that fails is left at that.
+  const refresh = () => refreshDevice({ logbook, services, getSettings }).catch(() => {});
+
+  const refreshNow = () => {
+    clearTimeout(timer);
+    timer = null;
+    return refresh();
+  };
+
+  const refreshSoon = () => {
+    timer ??= setTimeout(refreshNow, SETTLE_MS);
+  };
+
+  const subscriptions = [
+    logbook.on('user', refreshSoon),
+    logbook.on('change', ({ kind }) => SHOWN_KINDS.includes(kind) && refreshSoon()),
+    // Timers stop once the app is left, and the clock or the zone may differ on its return.
+    services.foreground.subscribe(refreshNow),
+  ];
+
+  return {
+    refresh: refreshNow,
+    stop: () => {
+      clearTimeout(timer);
+      for (const unsubscribe of subscriptions) unsubscribe();
+    },
+  };
+};
