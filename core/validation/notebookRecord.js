@@ -1,33 +1,24 @@
 import { z } from 'zod';
-import { MEASURES } from '../entryFields.js';
-import { SORTS } from '../notebook/sorts.js';
+import { FIELDS } from '../notebook/fields.js';
+import { SORTS, fieldOf } from '../notebook/sorts.js';
 import { checker, notAhead, problem } from './check.js';
-import { NOTE_LENGTH } from './entry.js';
 import * as shape from './shapes.js';
 
-// These limits catch slips of the thumb. They say nothing about what is healthy.
-export const MOTHER_WEIGHT = { label: 'Weight', quantity: 'weight', min: 25, max: 300 };
-
-const DETAILS = {
-  date: shape.date,
-  time: z.iso.time({ precision: -1, error: 'Enter a time' }),
-  at: shape.instant,
-  title: shape.name(100, 'Enter a name'),
-  place: shape.text(100),
-  note: shape.text(NOTE_LENGTH),
-  questions: shape.text(NOTE_LENGTH),
-  week: shape.number({ min: 0, max: 52, unit: 'weeks' }),
-  weightKg: shape.measure(MOTHER_WEIGHT),
-  headCm: shape.measure(MEASURES.headCm),
-  systolic: shape.number({ min: 40, max: 300, unit: 'mmHg' }),
-  diastolic: shape.number({ min: 20, max: 200, unit: 'mmHg' }),
-  product: shape.text(100),
-  lot: shape.text(40),
-  reaction: shape.text(500),
-  remindMin: shape.number({ min: 0, max: 14 * 24 * 60, unit: 'minutes' }),
-  // The key of a row in a bundled table: a schedule, one of its doses, or a milestone.
-  ref: shape.text(60),
+const SHAPES = {
+  date: () => shape.date,
+  time: () => z.iso.time({ precision: -1, error: 'Enter a time' }),
+  instant: () => shape.instant,
+  name: ({ max, missing }) => shape.name(max, missing),
+  line: ({ max }) => shape.text(max),
+  prose: ({ max }) => shape.text(max),
+  count: shape.number,
+  lead: shape.number,
+  measure: shape.measure,
 };
+
+const DETAILS = Object.fromEntries(
+  Object.entries(FIELDS).map(([field, row]) => [field, SHAPES[row.holds](row)]),
+);
 
 export const BLANK_NOTEBOOK_RECORD = { sort: null, ...shape.blank(DETAILS), deleted: false };
 
@@ -39,9 +30,34 @@ const hasItsOwner = ({ sort, babyId }) =>
 const isFilled = (field) => (record) =>
   SORTS[record.sort].requires.includes(field) &&
   record[field] == null &&
-  problem(field, 'required', 'Fill this in');
+  problem(field, 'required', fieldOf(record.sort, field).missing);
 
-/** Takes the context `{ now }`. */
+const weekFitsSort = ({ sort, week }) => {
+  const { min, max } = fieldOf(sort, 'week');
+  return (
+    week != null &&
+    (week < min || week > max) &&
+    problem('week', 'out_of_range', `Enter ${min} to ${max} weeks`)
+  );
+};
+
+const pressureIsWhole = ({ systolic, diastolic }) =>
+  Boolean(systolic) !== Boolean(diastolic) &&
+  problem(systolic ? 'diastolic' : 'systolic', 'incomplete', 'Enter both numbers of the reading');
+
+const pressureIsInOrder = ({ systolic, diastolic }) =>
+  systolic &&
+  diastolic >= systolic &&
+  problem('diastolic', 'out_of_order', 'This must be below the upper number');
+
+// An allergy or a condition, whose date is optional, can be known of before the birth.
+const followsBirth = ({ sort, babyId, date }, { birthDate }) =>
+  babyId &&
+  SORTS[sort].requires.includes('date') &&
+  date < birthDate &&
+  problem('date', 'before_birth', 'The date cannot be before the birth');
+
+/** Takes the context `{ now }`, and in the form also `today` and the baby's `birthDate`. */
 export const checkNotebookRecord = checker(
   z.object({
     ...shape.TRACKING,
@@ -49,5 +65,13 @@ export const checkNotebookRecord = checker(
     sort: shape.oneOf(Object.keys(SORTS)),
     ...shape.clearable(DETAILS),
   }),
-  [hasItsOwner, ...Object.keys(DETAILS).map(isFilled), notAhead('updatedAt')],
+  [
+    hasItsOwner,
+    ...Object.keys(DETAILS).map(isFilled),
+    weekFitsSort,
+    pressureIsWhole,
+    pressureIsInOrder,
+    followsBirth,
+    notAhead('updatedAt'),
+  ],
 );
