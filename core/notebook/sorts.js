@@ -68,3 +68,5 @@ export const sharedIdOf = ({ sort, babyId, ref }) => {
 };
 
 export const ofSorts = (records, ...sorts) => records.filter(({ sort }) => sorts.includes(sort));
+
+export const byRef = (records) => new Map(records.map((record) => [record.ref, record]));

@@ -1,0 +1,77 @@
+import { dateOf } from '../days.js';
+import { FEED_TYPES } from '../recordTypes.js';
+import { startsIn } from '../spans.js';
+import { DAY, toMs } from '../time.js';
+import { totalsIn } from '../totals.js';
+import { FUTURE_LIMIT_MS } from '../validation/check.js';
+
+/** What the time line shows when feeds and nappies are hidden. */
+export const ILLNESS_TYPES = [
+  'temperature',
+  'medicine',
+  'cough',
+  'rash',
+  'vomit',
+  'injury',
+  'hospital',
+];
+
+const TIME_LINE_TYPES = [...ILLNESS_TYPES, ...FEED_TYPES, 'pee', 'poop'];
+
+const DAYS_BACK = [0, 1, 2];
+
+/** The last 72 hours, and the few minutes by which an entry's time may be ahead. */
+export const sickDaysRange = (now) => ({
+  from: now - DAYS_BACK.length * DAY,
+  to: now + FUTURE_LIMIT_MS + 1,
+});
+
+const ofTypes = (entries, ...types) => entries.filter(({ type }) => types.includes(type));
+
+const hottest = (entries) => ofTypes(entries, 'temperature').sort((a, b) => b.tempC - a.tempC)[0];
+
+const periodOf = (entries, daysBack, now) => {
+  const from = now - (daysBack + 1) * DAY;
+  const range = { from, to: daysBack === 0 ? sickDaysRange(now).to : from + DAY };
+  const within = entries.filter((entry) => startsIn(entry, range));
+  return {
+    ...totalsIn(within, range, now),
+    vomits: ofTypes(within, 'vomit').length,
+    highestC: hottest(within)?.tempC ?? null,
+  };
+};
+
+const nameOf = ({ medicineName }) => medicineName?.toLowerCase();
+
+/** The newest dose of each medicine, with the number of its doses in the last 24 hours. */
+const medicinesOf = (entries, now) => {
+  const doses = ofTypes(entries, 'medicine');
+  return [...new Set(doses.map(nameOf))].map((name) => {
+    const same = doses.filter((dose) => nameOf(dose) === name);
+    const inLastDay = same.filter(({ startAt }) => toMs(startAt) >= now - DAY).length;
+    return { last: same[0], inLastDay };
+  });
+};
+
+/** What a nurse asks about the last 72 hours. `timeLine` and the 24-hour `periods` run newest first. */
+export const sickDays = (entries, now) => {
+  const timeLine = ofTypes(entries, ...TIME_LINE_TYPES)
+    .filter((entry) => !entry.deleted && startsIn(entry, sickDaysRange(now)))
+    .sort((a, b) => toMs(b.startAt) - toMs(a.startAt));
+  return {
+    timeLine,
+    lastTemperature: ofTypes(timeLine, 'temperature')[0],
+    highestTemperature: hottest(timeLine),
+    lastFeed: ofTypes(timeLine, ...FEED_TYPES)[0],
+    lastPee: ofTypes(timeLine, 'pee')[0],
+    medicines: medicinesOf(timeLine, now),
+    periods: DAYS_BACK.map((daysBack) => periodOf(timeLine, daysBack, now)),
+  };
+};
+
+/** Entries in runs of one calendar day, in the order given. */
+export const byDay = (entries) =>
+  [...new Set(entries.map(({ startAt }) => dateOf(startAt)))].map((date) => ({
+    date,
+    entries: entries.filter(({ startAt }) => dateOf(startAt) === date),
+  }));
