@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { dateOf, shiftDate } from '@cradlenote/core/days.js';
 import { derivedId } from '@cradlenote/core/ids.js';
-import { BATCH_SIZE, KINDS } from '@cradlenote/core/kinds.js';
+import { BATCH_SIZE, COLLECTED_KINDS, KINDS } from '@cradlenote/core/kinds.js';
 
 export const TEST_PASSWORD = 'lantern-otter-meadow';
 
@@ -12,7 +12,7 @@ export const newCallerAddress = () => `127.${randomBytes(3).join('.')}`;
 
 export const tokenIn = (mail) => new URL(mail.link).searchParams.get('token');
 
-/** Gives `call(method, path, body)`, which gives the reply's JSON and throws at a refusal. */
+/** Gives `call(method, path, body)`, which gives the reply's body and throws at a refusal. */
 const createCaller = (url, headers) => async (method, path, body) => {
   const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(url + path, {
@@ -21,9 +21,10 @@ const createCaller = (url, headers) => async (method, path, body) => {
     body: isJson ? JSON.stringify(body) : body,
   });
   const { ok, status } = response;
-  const text = await response.text();
-  if (!ok) throw Object.assign(new Error(`${method} ${path}: ${status} ${text}`), { status });
-  return text ? JSON.parse(text) : null;
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const reply = response.headers.get('Content-Type')?.includes('json') ? JSON.parse(bytes) : bytes;
+  if (ok) return reply;
+  throw Object.assign(new Error(`${method} ${path}: ${status} ${bytes}`), { status, body: reply });
 };
 
 const parentActions = (call) => {
@@ -55,9 +56,23 @@ const parentActions = (call) => {
     return call('POST', '/photos', form);
   };
 
+  /** Every page of a baby's changes, as one. */
+  const history = async (babyId) => {
+    const pages = [await call('GET', `/changes?babyId=${babyId}`)];
+    while (pages.at(-1).hasMore) {
+      pages.push(await call('GET', `/changes?babyId=${babyId}&since=${pages.at(-1).next}`));
+    }
+    const lists = COLLECTED_KINDS.map((kind) => KINDS[kind].collection).map((name) => [
+      name,
+      pages.flatMap((page) => page[name]),
+    ]);
+    return { ...pages.at(-1), ...Object.fromEntries(lists) };
+  };
+
   return {
     call,
     put,
+    history,
     addEntries,
     addPhoto,
     addDiaryDay: (babyId, day) =>
@@ -110,5 +125,5 @@ export const createApiClient = ({ url, inbox }) => {
     return { owner, partner, baby };
   };
 
-  return { logIn, createParent, createFamily };
+  return { newCaller, logIn, createParent, createFamily };
 };

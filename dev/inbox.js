@@ -43,10 +43,11 @@ export const startInbox = async ({ smtpPort = 0, webPort = 0 } = {}) => {
   const arrivals = new EventEmitter().setMaxListeners(0);
 
   const web = await listen(createInboxPages(mails), webPort);
-  const smtp = await startSmtp(smtpPort, (mail) => {
+  const keep = (mail) => {
     mails.push(mail);
     arrivals.emit('mail');
-  });
+  };
+  let smtp = await startSmtp(smtpPort, keep);
 
   const waitFor = async (to) => {
     const signal = AbortSignal.timeout(WAIT_MS);
@@ -67,6 +68,13 @@ export const startInbox = async ({ smtpPort = 0, webPort = 0 } = {}) => {
     mails,
     /** The oldest mail for an address that no earlier call has given. */
     waitFor,
+    /** Runs `work` while nothing listens for mail. */
+    whileDown: async (work) => {
+      await smtp.close();
+      await work().finally(
+        async () => (smtp = await startSmtp(Number(new URL(smtp.url).port), keep)),
+      );
+    },
     close: () => Promise.all([smtp.close(), web.close()]),
   };
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daysBetween } from '../days.js';
 import { HOUR, toInstant } from '../time.js';
-import { checker, notAhead, problem } from './check.js';
+import { STAMP_RULES, checker, problem } from './check.js';
 import * as shape from './shapes.js';
 
 export const SEXES = { female: 'Female', male: 'Male', unspecified: 'Unspecified' };
@@ -55,6 +55,7 @@ export const checkBaby = checker(
     sex: shape.oneOf(Object.keys(SEXES)),
     ...shape.clearable(DETAILS),
     updatedAt: shape.instant.optional(),
+    ...shape.STAMPS,
   }),
-  [isBorn, dueNearBirth, notAhead('updatedAt')],
+  [isBorn, dueNearBirth, ...STAMP_RULES],
 );

@@ -13,6 +13,16 @@ export const notAhead =
     toMs(record[field]) > now + FUTURE_LIMIT_MS &&
     problem(field, 'clock_ahead', 'A time can be at most 10 minutes in the future');
 
+const stampsPrecedeUpdate = ({ fieldStamps = {}, updatedAt }) =>
+  Object.values(fieldStamps).some((stamp) => !(stamp <= updatedAt)) &&
+  problem('fieldStamps', 'after_update', 'No stamp can be later than updatedAt');
+
+/** The rules of every synced record's stamps. */
+export const STAMP_RULES = [notAhead('updatedAt'), stampsPrecedeUpdate];
+
+/** The context in which a record is checked for whether its fields fit each other. */
+export const AT_ANY_TIME = { now: Infinity, today: '9999-12-31' };
+
 const byField = (problems) => {
   const fields = {};
   for (const { field, code, message } of problems) fields[field] ??= { code, message };

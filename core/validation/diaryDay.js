@@ -1,11 +1,25 @@
 import { z } from 'zod';
-import { checker, notAhead } from './check.js';
+import { STAMP_RULES, checker } from './check.js';
 import * as shape from './shapes.js';
 
-export const DIARY_LIMITS = { characters: 2000, photos: 4 };
+export const DIARY_LIMITS = { characters: 2000, photos: 4, otherVersions: 20, replaced: 100 };
 export const PHOTO_LIMITS = { longSide: 1600, bytes: 1_000_000 };
 
-export const BLANK_DIARY_DAY = { date: null, text: '', photoIds: [], deleted: false };
+export const BLANK_DIARY_DAY = {
+  text: '',
+  photoIds: [],
+  replaces: [],
+  importId: null,
+  deleted: false,
+};
+
+const WRITING = {
+  text: shape.text(DIARY_LIMITS.characters),
+  photoIds: shape.list(shape.id, DIARY_LIMITS.photos, 'photos'),
+  importId: shape.id.nullish(),
+};
+
+const version = z.object({ ...WRITING, updatedBy: shape.id, updatedAt: shape.instant });
 
 /** Takes the context `{ now }`. */
 export const checkDiaryDay = checker(
@@ -13,11 +27,10 @@ export const checkDiaryDay = checker(
     ...shape.TRACKING,
     babyId: shape.id,
     date: shape.date,
-    text: shape.text(DIARY_LIMITS.characters),
-    photoIds: z
-      .array(shape.id, 'Give a list of photo ids')
-      .max(DIARY_LIMITS.photos, `A day holds at most ${DIARY_LIMITS.photos} photos`),
+    ...WRITING,
+    replaces: shape.list(shape.id, DIARY_LIMITS.replaced, 'keys').optional(),
+    otherVersions: shape.list(version, DIARY_LIMITS.otherVersions, 'versions').optional(),
     baseUpdatedAt: shape.instant.nullish(),
   }),
-  [notAhead('updatedAt')],
+  STAMP_RULES,
 );

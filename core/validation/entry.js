@@ -3,7 +3,7 @@ import { CHOICES, MEASURES } from '../entryFields.js';
 import { RECORD_TYPES, TYPE_KEYS } from '../recordTypes.js';
 import { LONGEST_ENTRY_MS } from '../spans.js';
 import { SECOND, toMs } from '../time.js';
-import { checker, notAhead, problem } from './check.js';
+import { STAMP_RULES, checker, notAhead, problem } from './check.js';
 import * as shape from './shapes.js';
 
 export const NOTE_LENGTH = 2000;
@@ -61,6 +61,8 @@ export const checkEntry = checker(
     endsAfterStart,
     lastsAtMostADay,
     hasItsValue,
-    ...['startAt', 'endAt', 'updatedAt'].map(notAhead),
+    notAhead('startAt'),
+    notAhead('endAt'),
+    ...STAMP_RULES,
   ],
 );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FIELDS } from '../notebook/fields.js';
 import { SORTS, fieldOf } from '../notebook/sorts.js';
-import { checker, notAhead, problem } from './check.js';
+import { STAMP_RULES, checker, problem } from './check.js';
 import * as shape from './shapes.js';
 
 const SHAPES = {
@@ -16,9 +16,12 @@ const SHAPES = {
   measure: shape.measure,
 };
 
-const DETAILS = Object.fromEntries(
-  Object.entries(FIELDS).map(([field, row]) => [field, SHAPES[row.holds](row)]),
-);
+const DETAILS = {
+  ...Object.fromEntries(
+    Object.entries(FIELDS).map(([field, row]) => [field, SHAPES[row.holds](row)]),
+  ),
+  importId: shape.id,
+};
 
 export const BLANK_NOTEBOOK_RECORD = { sort: null, ...shape.blank(DETAILS), deleted: false };
 
@@ -72,6 +75,6 @@ export const checkNotebookRecord = checker(
     pressureIsWhole,
     pressureIsInOrder,
     followsBirth,
-    notAhead('updatedAt'),
+    ...STAMP_RULES,
   ],
 );

@@ -57,6 +57,13 @@ export const measure = ({ quantity, min, max }) =>
 
 export const oneOf = (values) => z.enum(values, `Choose one of: ${values.join(', ')}`);
 
+/** The length is checked before the items, so that a huge list is refused at once. */
+export const list = (item, max, what) =>
+  z
+    .custom(Array.isArray, coded('invalid_type', `Give a list of ${what}`))
+    .refine((items) => items.length <= max, coded('too_many', `Give at most ${max} ${what}`))
+    .pipe(z.array(item));
+
 /** Fields that null clears, and that stay as they are when left out. */
 export const clearable = (shapes) =>
   Object.fromEntries(Object.entries(shapes).map(([field, shape]) => [field, shape.nullish()]));
@@ -64,9 +71,18 @@ export const clearable = (shapes) =>
 /** Each of the fields as null. */
 export const blank = (shapes) => Object.fromEntries(Object.keys(shapes).map((key) => [key, null]));
 
-/** What every synced record carries. The server adds the authors and `syncedAt`. */
-export const TRACKING = {
-  id,
-  updatedAt: instant,
-  deleted: z.boolean('Use true or false').optional(),
+const flag = z.boolean('Use true or false').optional();
+
+const MOST_STAMPS = 50;
+
+/** With `byField`, a write is merged by its `fieldStamps` rather than by its `updatedAt`. */
+export const STAMPS = {
+  byField: flag,
+  fieldStamps: z
+    .custom((stamps) => Object.keys(stamps ?? {}).length <= MOST_STAMPS, 'Too many stamps')
+    .pipe(z.record(z.string().regex(/^[a-z]{1,30}$/i), instant))
+    .optional(),
 };
+
+/** What every synced record carries. The server adds the authors and `syncedAt`. */
+export const TRACKING = { id, updatedAt: instant, deleted: flag, ...STAMPS };

@@ -1,42 +1,53 @@
-import pino from 'pino';
+import { after, before } from 'node:test';
+import { Client } from 'pg';
 import { createApiClient } from '../../dev/apiClient.js';
 import { startInbox } from '../../dev/inbox.js';
-import { freePort, LOOPBACK } from '../../dev/listen.js';
+import { freePort } from '../../dev/listen.js';
 import { createDatabase } from '../../dev/postgres.js';
+import { serverSettings } from '../../dev/serverProcess.js';
+import { readConfig } from '../../server/config.js';
+import { createLogger } from '../../server/logger.js';
 import { startServer } from '../../server/start.js';
 
-/**
- * The real server, on a database and an inbox of its own. `collaborators` (a logger, a clock) are
- * handed to it. `config` starts a second server on the same database, given another port.
- */
-export const startBackend = async (collaborators) => {
+/** The real time, which a test can put forward. */
+export const createClock = (base = Date) => {
+  let offset = 0;
+  return { now: () => base.now() + offset, advance: (ms) => (offset += ms) };
+};
+
+export const query = async (databaseUrl, text, values) => {
+  const client = new Client({ connectionString: databaseUrl });
+  await client.connect();
+  return (await client.query(text, values).finally(() => client.end())).rows;
+};
+
+/** The real server, on a database and an inbox of its own. */
+export const startBackend = async () => {
   const database = await createDatabase();
   const inbox = await startInbox();
   // The links in mails hold the port, so it has to be known before the server listens.
   const port = await freePort();
-  const config = {
-    databaseUrl: database.url,
-    smtpUrl: inbox.smtpUrl,
-    mailFrom: 'Cradlenote <no-reply@example.com>',
-    publicUrl: `http://${LOOPBACK}:${port}`,
-    host: LOOPBACK,
-    port,
-    trustProxy: 1,
-  };
-  const release = () => Promise.all([inbox.close(), database.drop()]);
-  const server = await startServer(config, {
-    logger: pino({ level: 'error' }),
-    ...collaborators,
-  }).catch(async (error) => {
-    await release();
-    throw error;
-  });
+  const settings = serverSettings({ databaseUrl: database.url, smtpUrl: inbox.smtpUrl, port });
+  const clock = createClock();
+  const logs = [];
+  const logger = createLogger({}, { write: (line) => logs.push(line) });
+  const server = await startServer(readConfig(settings), { logger, clock });
   return {
-    url: server.url,
-    databaseUrl: database.url,
-    config,
+    ...server,
+    settings,
     inbox,
+    clock,
+    logs,
     api: createApiClient({ url: server.url, inbox }),
-    close: () => server.close().finally(release),
+    query: (text, values) => query(database.url, text, values),
+    close: () => server.close().finally(() => Promise.all([inbox.close(), database.drop()])),
   };
+};
+
+/** A backend for the length of a test file. The object is filled before its first test. */
+export const sharedBackend = () => {
+  const backend = {};
+  before(async () => Object.assign(backend, await startBackend()));
+  after(() => backend.close());
+  return backend;
 };

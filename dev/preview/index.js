@@ -1,0 +1,42 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import App from '../../App.js';
+import { createPortableServices } from '../../src/services/portable.js';
+import DateTimePicker from './DateTimePicker.js';
+import { createFiles } from './files.js';
+import { createLinks } from './links.js';
+import { openPhoneSettings, requestPermission } from './permissions.js';
+import { createPrinting } from './printing.js';
+import { createReminders } from './reminders.js';
+import { createSharing } from './sharing.js';
+import { createKeyStore, stored } from './storage.js';
+
+const links = createLinks();
+
+const services = {
+  ...createPortableServices(),
+  // The server of this page sets it, so that one build serves any API.
+  apiUrl: window.apiUrl,
+  secrets: createKeyStore('secrets'),
+  preferences: createKeyStore('preferences'),
+  links,
+  reminders: createReminders({ links }),
+  files: createFiles(),
+  sharing: createSharing(),
+  printing: createPrinting(),
+  photoPermission: { request: async (source) => (await requestPermission(source)) === 'granted' },
+  systemSettings: { open: openPhoneSettings },
+  widget: { update: async (snapshot) => stored('widget').set(snapshot) },
+  splash: { hide: async () => {} },
+  appearance: {
+    apply: async (theme, backgroundColor) => {
+      const colorScheme = theme === 'system' ? 'light dark' : theme;
+      Object.assign(document.documentElement.style, { colorScheme, backgroundColor });
+    },
+  },
+  DateTimePicker,
+};
+
+const Preview = () => <App services={services} />;
+
+registerRootComponent(Preview);

@@ -1,0 +1,3 @@
+export const babyRoom = (babyId) => `baby:${babyId}`;
+export const userRoom = (userId) => `user:${userId}`;
+export const sessionRoom = (sessionId) => `session:${sessionId}`;

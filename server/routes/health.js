@@ -1,0 +1,3 @@
+export const healthRoutes = (app, { health }) => {
+  app.get('/health', async (request, response) => response.json(await health.check()));
+};

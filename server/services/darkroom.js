@@ -1,0 +1,41 @@
+import { PHOTO_LIMITS } from '@cradlenote/core/validation/diaryDay.js';
+import sharp from 'sharp';
+import { invalidField } from '../errors.js';
+
+const THUMB_SIDE = 400;
+const QUALITIES = [85, 60, 30];
+const LOADERS = ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`);
+
+const refuseFile = () => {
+  throw invalidField('file', 'not_an_image', 'Send a whole JPEG, PNG or WebP image');
+};
+
+const encode = async (picture, [quality, ...lower]) => {
+  const jpeg = await picture.clone().jpeg({ quality }).toBuffer();
+  return jpeg.length > PHOTO_LIMITS.bytes && lower.length > 0 ? encode(picture, lower) : jpeg;
+};
+
+/** Gives `develop(file)`, which draws it anew, upright and without metadata such as its place. */
+export const createDarkroom = () => {
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: LOADERS });
+  sharp.cache(false);
+
+  return async (file) => {
+    if (file.length === 0) refuseFile();
+    // Only the header is read here, so a file that would unpack to gigabytes never does.
+    const header = await sharp(file, { limitInputPixels: false }).metadata().catch(refuseFile);
+    if (Math.max(header.width, header.height) > PHOTO_LIMITS.longSide) {
+      const message = `A photo can be at most ${PHOTO_LIMITS.longSide} px on its long side`;
+      throw invalidField('file', 'too_large', message);
+    }
+    const picture = sharp(file).autoOrient().flatten({ background: 'white' });
+    const small = picture
+      .clone()
+      .resize(THUMB_SIDE, THUMB_SIDE, { fit: 'outside', withoutEnlargement: true });
+    const [full, thumb] = await Promise.all(
+      [picture, small].map((each) => encode(each, QUALITIES)),
+    ).catch(refuseFile);
+    return { full, thumb };
+  };
+};
