@@ -1,24 +1,28 @@
+import { ofSorts } from '@cradlenote/core/notebook/sorts.js';
 import { appointmentReminder, feedReminder } from '@cradlenote/core/reminders.js';
 import { readBabies } from '../database/babyQueries.js';
-import { readRemindedAppointments } from '../database/deviceQueries.js';
+import { readState } from '../database/deviceState.js';
 import { readGlance } from '../database/entryQueries.js';
+import { readNotebook } from '../database/notebookQueries.js';
 
 const readFeedReminders = async ({ db, baby, settings, format }) => {
   if (!settings.reminderOn) return [];
-  const { lastFeed } = await readGlance(db, baby.id);
+  const { lastFeed: logged } = await readGlance(db, { babyId: baby.id });
+  // A feed that is being timed counts already, or the reminder would sound in the middle of it.
+  const timer = await readState(db, { babyId: baby.id, key: 'timer' });
+  const isTimedLast = timer && !(logged?.startAt > timer.startAt);
+  const lastFeed = isTimedLast ? { type: 'nursing', startAt: timer.startAt } : logged;
   const intervalMin = settings.reminderIntervalMin;
   return lastFeed ? [feedReminder({ baby, lastFeed, intervalMin, format })] : [];
 };
 
-const readAppointmentReminders = async ({ db, baby, format }) => {
-  const appointments = await readRemindedAppointments(db, baby.id);
-  return appointments.map((appointment) => appointmentReminder({ baby, appointment, format }));
-};
+const readAppointmentReminders = async ({ db, baby, format }) =>
+  ofSorts(await readNotebook(db, { babyId: baby.id }), 'appointment')
+    .filter(({ remindMin }) => remindMin !== null)
+    .map((appointment) => appointmentReminder({ baby, appointment, format }));
 
 /** Every reminder that the log calls for, whether or not its time has passed. */
-export const readReminders = async ({ logbook, settings, format }) => {
-  if (!logbook.user) return [];
-  const { db } = logbook;
+export const readReminders = async ({ db, settings, format }) => {
   const lists = (await readBabies(db)).flatMap((baby) => [
     readFeedReminders({ db, baby, settings, format }),
     readAppointmentReminders({ db, baby, format }),

@@ -4,7 +4,7 @@ import { applyReminders } from '../reminders/applyReminders.js';
 import { readReminders } from '../reminders/readReminders.js';
 import { readSnapshot } from '../widget/readSnapshot.js';
 
-const SHOWN_KINDS = ['baby', 'entry', 'notebookRecord', 'deviceState'];
+const SHOWN_TOPICS = ['baby', 'entry', 'notebookRecord', 'timer'];
 
 // Long enough for the screen to draw a save first, and for a burst of changes to become one.
 const SETTLE_MS = 150;
@@ -17,11 +17,12 @@ export const refreshDevice = ({ logbook, services, getSettings }) =>
   turns.runExclusive(async () => {
     const settings = await getSettings();
     const format = createFormat({ units: settings.units, hour12: services.locale.hour12() });
-    const reading = { logbook, settings, format, now: services.clock.now() };
+    const db = logbook.user && logbook.account.db;
+    const reading = { db, settings, format, now: services.clock.now() };
     try {
-      await applyReminders(services, await readReminders(reading));
+      await applyReminders(services, db ? await readReminders(reading) : []);
     } finally {
-      await services.widget.update(await readSnapshot(reading));
+      await services.widget.update(db && (await readSnapshot(reading)));
     }
   });
 
@@ -45,7 +46,7 @@ export const keepDeviceCurrent = ({ logbook, services, getSettings }) => {
 
   const subscriptions = [
     logbook.on('user', refreshSoon),
-    logbook.on('change', ({ kind }) => SHOWN_KINDS.includes(kind) && refreshSoon()),
+    logbook.on('change', (topics) => SHOWN_TOPICS.some((t) => topics.includes(t)) && refreshSoon()),
     // Timers stop once the app is left, and the clock or the zone may differ on its return.
     services.foreground.subscribe(refreshNow),
   ];
