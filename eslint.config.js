@@ -5,6 +5,7 @@ import globals from 'globals';
 const SHIPPED = ['./src', './core', './server', './plugins', './App.js', './index.js'];
 const VIEWS = ['./src/navigation', './src/screens', './src/components', './src/hooks'];
 const STORAGE = ['./src/api', './src/database'];
+const LOGIC = ['./src/sync', './src/transfer'];
 
 /** Imports run one way: each zone's `target` may not import `from`. */
 const ZONES = [
@@ -12,11 +13,11 @@ const ZONES = [
   { target: './core', from: ['./src', './server'] },
   { target: './server', from: './src' },
   { target: './src', from: './server' },
-  { target: VIEWS, from: [...STORAGE, './src/sync'] },
+  { target: VIEWS, from: [...STORAGE, ...LOGIC] },
   { target: ['./src/components', './src/hooks'], from: ['./src/screens', './src/navigation'] },
   { target: './src/store', from: VIEWS },
-  { target: [...STORAGE, './src/sync'], from: [...VIEWS, './src/store'] },
-  { target: STORAGE, from: './src/sync' },
+  { target: [...STORAGE, ...LOGIC], from: [...VIEWS, './src/store'] },
+  { target: STORAGE, from: LOGIC },
   { target: './server/routes', from: './server/database' },
   { target: './server/services', from: './server/routes' },
   { target: './server/database', from: ['./server/routes', './server/services'] },

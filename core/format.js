@@ -27,10 +27,24 @@ export const formatDay = (date, pattern = 'EEE d MMM') => formatDate(startOfDate
 
 export const formatFullDate = (date) => formatDay(date, 'd MMM yyyy');
 
+/** `1 Jan – 7 Jan 2027`, with both years if they differ. */
+export const formatPeriod = ({ first, last }) => {
+  const isOneYear = first.slice(0, 4) === last.slice(0, 4);
+  const start = isOneYear ? formatDay(first, 'd MMM') : formatFullDate(first);
+  return first === last ? formatFullDate(last) : `${start} – ${formatFullDate(last)}`;
+};
+
 /** `today`, `yesterday`, `tomorrow`, `Thu 7 Jan`, or with the year when it is another. */
 export const formatRelativeDay = (date, today) =>
   ['yesterday', 'today', 'tomorrow'][daysBetween(today, date) + 1] ??
   (date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatFullDate(date));
+
+/** `Today, Thu 7 Jan`, `Tue 5 Jan`, or with the year when it is another. */
+export const formatDayTitle = (date, today) => {
+  const name = ['Today', 'Yesterday'][daysBetween(date, today)];
+  if (name) return `${name}, ${formatDay(date)}`;
+  return formatDay(date, date.slice(0, 4) === today.slice(0, 4) ? undefined : 'EEE d MMM yyyy');
+};
 
 export const formatAge = (birthDate, date) => {
   const age = ageOn(birthDate, date);

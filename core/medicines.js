@@ -22,6 +22,13 @@ const dosesOf = (medicine, doses) => {
   );
 };
 
+/** The doses in groups of one medicine, whichever of its names each was logged under. */
+export const byMedicine = ([first, ...rest]) => {
+  if (!first) return [];
+  const same = dosesOf(first, rest);
+  return [[first, ...same], ...byMedicine(rest.filter((dose) => !same.includes(dose)))];
+};
+
 const lastSet = (field, doses) => doses.find((dose) => dose[field])?.[field] ?? null;
 
 /**

@@ -1,4 +1,5 @@
 import { DAY, SECOND, toMs } from './time.js';
+import { FUTURE_LIMIT_MS } from './validation/check.js';
 
 /** No entry lasts longer, so a query for a period need only look this far before it. */
 export const LONGEST_ENTRY_MS = DAY;
@@ -6,6 +7,15 @@ export const LONGEST_ENTRY_MS = DAY;
 export const nursingSeconds = (entry) => (entry.sideLeftSec ?? 0) + (entry.sideRightSec ?? 0);
 
 export const isOpenSleep = (entry) => entry.type === 'sleep' && !entry.endAt;
+
+/** Whether an open sleep is too old to end now: someone forgot to. */
+export const isOverlong = (sleep, now) => now - toMs(sleep.startAt) > LONGEST_ENTRY_MS;
+
+/** The last `count` times 24 hours, and the few minutes by which an entry's time may be ahead. */
+export const lastDays = (count, now) => ({
+  from: now - count * DAY,
+  to: now + FUTURE_LIMIT_MS + 1,
+});
 
 /** The time that an entry covers. An open sleep runs until `now`, for 24 hours at most. */
 export const spanOf = (entry, now) => {

@@ -59,3 +59,8 @@ export const formatStopwatch = (seconds) => {
   const hours = Math.floor(seconds / 3600);
   return `${hours > 0 ? `${hours}:` : ''}${pad(seconds / 60)}:${pad(seconds)}`;
 };
+
+export const describeTimer = (timer, now) => {
+  const state = isRunning(timer) ? `on the ${timer.side}` : 'paused';
+  return `Nursing ${state}, ${formatStopwatch(elapsedSeconds(timer, now).total)}`;
+};

@@ -28,10 +28,12 @@ const connect = async (url) => {
   return client;
 };
 
-const administer = async (statement) => {
-  const client = await connect(serverUrl());
-  await client.query(statement).finally(() => client.end());
+const query = async (url, text, values) => {
+  const client = await connect(url);
+  return (await client.query(text, values).finally(() => client.end())).rows;
 };
+
+const administer = (statement) => query(serverUrl(), statement);
 
 export const dropDatabase = (name) =>
   administer(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`);
@@ -52,5 +54,9 @@ export const createDatabase = async (
     );
   });
   url.pathname = name;
-  return { url: url.href, drop: () => dropDatabase(name) };
+  return {
+    url: url.href,
+    query: (text, values) => query(url, text, values),
+    drop: () => dropDatabase(name),
+  };
 };

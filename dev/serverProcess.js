@@ -22,7 +22,9 @@ export const spawnServer = async (settings, { script = 'server/index.js', onLog 
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const kill = () => child.kill();
+  process.on('exit', kill);
+  const exited = once(child, 'exit').finally(() => process.off('exit', kill));
   const url = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       if (line.includes('"listening"')) resolve(JSON.parse(line).url);

@@ -28,9 +28,8 @@ export const measurementsOf = ({ measure, baby, birthRecord, entries }) => {
   });
 };
 
-/** The last `count` measurements, newest first, each with the one before it as `previous`. */
-export const latestOf = (measurements, count) =>
+/** Newest first, each with the one before it as `previous`. */
+export const latestOf = (measurements) =>
   measurements
     .map((measurement, index) => ({ ...measurement, previous: measurements[index - 1] }))
-    .slice(-count)
     .reverse();

@@ -16,6 +16,12 @@ const weeks = ({ sort, week }) =>
 /** The day that a record is about, or null if it names none. */
 export const dateOfRecord = (record) => (record.at ? dateOf(record.at) : (record.date ?? null));
 
+export const newestFirst = (records) => {
+  const keyOf = (record) =>
+    `${dateOfRecord(record) ?? ''} ${record.at ?? ''} ${record.title ?? ''}`;
+  return [...records].sort((a, b) => keyOf(b).localeCompare(keyOf(a)));
+};
+
 /** An appointment's questions, which are written one on each line. */
 export const questionsOf = (record) =>
   (record.questions ?? '')

@@ -1,9 +1,8 @@
-import { dateOf } from '../days.js';
+import { byMedicine } from '../medicines.js';
 import { FEED_TYPES } from '../recordTypes.js';
-import { startsIn } from '../spans.js';
+import { lastDays, startsIn } from '../spans.js';
 import { DAY, toMs } from '../time.js';
 import { totalsIn } from '../totals.js';
-import { FUTURE_LIMIT_MS } from '../validation/check.js';
 
 /** What the time line shows when feeds and nappies are hidden. */
 export const ILLNESS_TYPES = [
@@ -20,11 +19,7 @@ const TIME_LINE_TYPES = [...ILLNESS_TYPES, ...FEED_TYPES, 'pee', 'poop'];
 
 const DAYS_BACK = [0, 1, 2];
 
-/** The last 72 hours, and the few minutes by which an entry's time may be ahead. */
-export const sickDaysRange = (now) => ({
-  from: now - DAYS_BACK.length * DAY,
-  to: now + FUTURE_LIMIT_MS + 1,
-});
+export const sickDaysRange = (now) => lastDays(DAYS_BACK.length, now);
 
 const ofTypes = (entries, ...types) => entries.filter(({ type }) => types.includes(type));
 
@@ -41,13 +36,9 @@ const periodOf = (entries, daysBack, now) => {
   };
 };
 
-const nameOf = ({ medicineName }) => medicineName?.toLowerCase();
-
 /** The newest dose of each medicine, with the number of its doses in the last 24 hours. */
 const medicinesOf = (entries, now) => {
-  const doses = ofTypes(entries, 'medicine');
-  return [...new Set(doses.map(nameOf))].map((name) => {
-    const same = doses.filter((dose) => nameOf(dose) === name);
+  return byMedicine(ofTypes(entries, 'medicine')).map((same) => {
     const inLastDay = same.filter(({ startAt }) => toMs(startAt) >= now - DAY).length;
     return { last: same[0], inLastDay };
   });
@@ -61,17 +52,7 @@ export const sickDays = (entries, now) => {
   return {
     timeLine,
     lastTemperature: ofTypes(timeLine, 'temperature')[0],
-    highestTemperature: hottest(timeLine),
-    lastFeed: ofTypes(timeLine, ...FEED_TYPES)[0],
-    lastPee: ofTypes(timeLine, 'pee')[0],
     medicines: medicinesOf(timeLine, now),
     periods: DAYS_BACK.map((daysBack) => periodOf(timeLine, daysBack, now)),
   };
 };
-
-/** Entries in runs of one calendar day, in the order given. */
-export const byDay = (entries) =>
-  [...new Set(entries.map(({ startAt }) => dateOf(startAt)))].map((date) => ({
-    date,
-    entries: entries.filter(({ startAt }) => dateOf(startAt) === date),
-  }));

@@ -65,11 +65,7 @@ const placed = (dose, { birthDate, today, given }) => {
   };
 };
 
-const byAge = (doses) =>
-  [...new Set(doses.map(({ date }) => date))].sort().map((date) => {
-    const atThisAge = doses.filter((dose) => dose.date === date);
-    return { age: atThisAge[0].age, date, doses: atThisAge };
-  });
+const byAge = (doses) => [...doses].sort((a, b) => a.date.localeCompare(b.date));
 
 /** Doses of one age are mostly given together, so a new record starts from one of the others. */
 const withStart = (dose, doses, { today, given }) => {
@@ -84,7 +80,7 @@ const withStart = (dose, doses, { today, given }) => {
 };
 
 /**
- * The doses of the family's schedule that have no record, in groups of one age: `comingUp`, and
+ * The doses of the family's schedule that have no record, in order of age: `comingUp`, and
  * `earlier` ones whose usual age has passed. `next` holds the soonest that every child has.
  */
 export const vaccinePlan = (records, { birthDate, today }) => {

@@ -3,7 +3,7 @@ import { STAMP_RULES, checker } from './check.js';
 import * as shape from './shapes.js';
 
 export const DIARY_LIMITS = { characters: 2000, photos: 4, otherVersions: 20, replaced: 100 };
-export const PHOTO_LIMITS = { longSide: 1600, bytes: 1_000_000 };
+export const PHOTO_LIMITS = { longSide: 1600, thumbSide: 520, bytes: 1_000_000 };
 
 export const BLANK_DIARY_DAY = {
   text: '',
@@ -18,6 +18,8 @@ const WRITING = {
   photoIds: shape.list(shape.id, DIARY_LIMITS.photos, 'photos'),
   importId: shape.id.nullish(),
 };
+
+export const checkWriting = checker(z.object(WRITING));
 
 const version = z.object({ ...WRITING, updatedBy: shape.id, updatedAt: shape.instant });
 

@@ -60,6 +60,9 @@ const followsBirth = ({ sort, babyId, date }, { birthDate }) =>
   date < birthDate &&
   problem('date', 'before_birth', 'The date cannot be before the birth');
 
+const hasHappened = ({ date }, { today }) =>
+  date > today && problem('date', 'in_future', 'The date cannot be in the future');
+
 /** Takes the context `{ now }`, and in the form also `today` and the baby's `birthDate`. */
 export const checkNotebookRecord = checker(
   z.object({
@@ -75,6 +78,7 @@ export const checkNotebookRecord = checker(
     pressureIsWhole,
     pressureIsInOrder,
     followsBirth,
+    hasHappened,
     ...STAMP_RULES,
   ],
 );

@@ -36,7 +36,7 @@ const temperature = (combine) => (day) => {
 export const FIGURES = {
   feeds: { label: 'Feeds', on: total('feeds', isFood), ...COUNT },
   nursing: { label: 'Nursing', colour: 'accent', on: total('nursingSec', isFood), ...MINUTES },
-  milk: { label: 'Milk', on: total('milkMl', isFood), ...VOLUME },
+  milk: { label: 'Milk', colour: 'milk', on: total('milkMl', isFood), ...VOLUME },
   formula: { label: 'Formula', colour: 'milk', on: total('formulaMl', isFood), ...VOLUME },
   pumpedMilk: { label: 'Pumped milk', colour: 'milk', hollow: true, on: total('pumpedMilkMl', isFood), ...VOLUME },
   meals: { label: 'Meals', on: total('meals', isFood), ...COUNT },
@@ -46,8 +46,8 @@ export const FIGURES = {
   longestSleep: { label: 'Longest sleep', on: (day) => day.longestSleepMs, ...HOURS },
   poop: { label: 'Poop', colour: 'poop', on: total('poop', isNappy), ...COUNT },
   pee: { label: 'Pee', colour: 'primary', hollow: true, on: total('pee', isNappy), ...COUNT },
-  temperature: { label: 'Mean', on: temperature(mean), ...DEGREES },
-  highestTemperature: { label: 'Highest', on: temperature((all) => Math.max(...all)), ...DEGREES },
+  temperature: { label: 'Temperature', on: temperature(mean), ...DEGREES },
+  highestTemperature: { label: 'Highest temperature', on: temperature((all) => Math.max(...all)), ...DEGREES },
 };
 
 /** A figure's mean over the full days on which it is known, and how many those are. */

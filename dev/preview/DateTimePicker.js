@@ -15,7 +15,7 @@ const partsOf = (moment) => ({
 const keepFromApp = (event) => event.stopPropagation();
 
 /** The browser's own date or time field. Whichever of the two is not picked stays as it was. */
-const DateTimePicker = ({ mode, value, maximumDate, onPick, onCancel }) => {
+const DateTimePicker = ({ mode, value, onPick, onCancel }) => {
   const dialog = useRef(null);
   useEffect(() => dialog.current.showModal(), []);
 
@@ -36,13 +36,7 @@ const DateTimePicker = ({ mode, value, maximumDate, onPick, onCancel }) => {
       <form onSubmit={pick}>
         <label>
           {MODES[mode].label}
-          <input
-            required
-            name={mode}
-            type={mode}
-            defaultValue={partsOf(value)[mode]}
-            max={mode === 'date' && maximumDate ? partsOf(maximumDate).date : undefined}
-          />
+          <input required name={mode} type={mode} defaultValue={partsOf(value)[mode]} />
         </label>
         <footer>
           <button type="button" onClick={() => onCancel()}>

@@ -1,7 +1,5 @@
 import { blobAt, uriOf } from './blobs.js';
 
-const CHUNK_BYTES = 1024 * 1024;
-
 // The Cache API keeps blobs by path across reloads, which is all that a documents folder does.
 const documents = () => caches.open('documents');
 
@@ -57,11 +55,7 @@ export const createFiles = () => {
       };
     },
 
-    chunks: async (uri, onChunk) => {
-      const blob = await blobAt(uri);
-      for (let start = 0; start < blob.size; start += CHUNK_BYTES) {
-        await onChunk(await bytesOf(blob.slice(start, start + CHUNK_BYTES)));
-      }
-    },
+    readPart: async (uri, start, length) =>
+      bytesOf((await blobAt(uri)).slice(start, start + length)),
   };
 };

@@ -1,7 +1,11 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import App from '../../App.js';
+import { version } from '../../package.json';
+import { createServerLink } from '../../src/api/server.js';
 import { createPortableServices } from '../../src/services/portable.js';
+import { createStore } from '../../src/store/index.js';
+import { createLogbook } from '../../src/sync/logbook.js';
 import DateTimePicker from './DateTimePicker.js';
 import { createFiles } from './files.js';
 import { createLinks } from './links.js';
@@ -16,7 +20,8 @@ const links = createLinks();
 const services = {
   ...createPortableServices(),
   // The server of this page sets it, so that one build serves any API.
-  apiUrl: window.apiUrl,
+  server: createServerLink(window.apiUrl),
+  version,
   secrets: createKeyStore('secrets'),
   preferences: createKeyStore('preferences'),
   links,
@@ -37,6 +42,8 @@ const services = {
   DateTimePicker,
 };
 
-const Preview = () => <App services={services} />;
+const store = createStore({ services, logbook: createLogbook(services) });
+
+const Preview = () => <App services={services} store={store} />;
 
 registerRootComponent(Preview);

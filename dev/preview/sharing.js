@@ -15,9 +15,9 @@ const showText = (by, title) => async (text) => {
 export const createSharing = () => ({
   shareText: showText('text', 'Share sheet'),
   sendSms: showText('sms', 'Text message'),
-  shareFile: async (uri, { mimeType, title }) => {
+  shareFile: async (uri, { mimeType }) => {
     const name = nameOf(uri);
-    record({ by: 'file', name, mimeType, title });
+    record({ by: 'file', name, mimeType });
     element('a', { href: uri, download: name }).click();
   },
 });

@@ -2,7 +2,12 @@ import { PHOTO_LIMITS } from '@cradlenote/core/validation/diaryDay.js';
 import sharp from 'sharp';
 import { invalidField } from '../errors.js';
 
-const THUMB_SIDE = 400;
+const THUMB = {
+  width: PHOTO_LIMITS.thumbSide,
+  height: PHOTO_LIMITS.thumbSide,
+  fit: 'inside',
+  withoutEnlargement: true,
+};
 const QUALITIES = [85, 60, 30];
 const LOADERS = ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`);
 
@@ -30,9 +35,7 @@ export const createDarkroom = () => {
       throw invalidField('file', 'too_large', message);
     }
     const picture = sharp(file).autoOrient().flatten({ background: 'white' });
-    const small = picture
-      .clone()
-      .resize(THUMB_SIDE, THUMB_SIDE, { fit: 'outside', withoutEnlargement: true });
+    const small = picture.clone().resize(THUMB);
     const [full, thumb] = await Promise.all(
       [picture, small].map((each) => encode(each, QUALITIES)),
     ).catch(refuseFile);

@@ -1,5 +1,7 @@
+import { Explained } from '@cradlenote/core/explained.js';
+
 /** The server's own refusal, with its `status`, `code` and perhaps `fields`. */
-export class Refusal extends Error {
+export class Refusal extends Explained {
   constructor(status, { message, ...details }) {
     super(message);
     Object.assign(this, details, { status });
@@ -7,7 +9,7 @@ export class Refusal extends Error {
 }
 
 /** No answer came, or one that is not our server's, such as a hotel's sign-in page. */
-export class Unreachable extends Error {
+export class Unreachable extends Explained {
   constructor() {
     super("Can't reach the server, try again");
     this.code = 'unreachable';

@@ -1,5 +1,10 @@
 // A value's place is `{ key }` for the account, or `{ key, babyId }`. Its topic is its key.
 
+export const STATE_KEYS = [
+  ...['userId', 'epoch', 'clockOffset', 'deletedBabies'],
+  ...['cursor', 'members', 'restoring', 'timer', 'seenUntil', 'diaryDrafts', 'imports'],
+];
+
 export const readState = async (db, { key, babyId }) => {
   const [row] = await db.all('SELECT value FROM deviceState WHERE babyId = ? AND key = ?', [
     babyId ?? '',
@@ -16,5 +21,8 @@ export const writeState = async (tx, { key, babyId }, value) => {
   );
   if (changes > 0) tx.changed(key);
 };
+
+export const changeState = async (tx, place, change) =>
+  writeState(tx, place, change(await readState(tx, place)));
 
 export const clearStates = (tx, key) => tx.run('DELETE FROM deviceState WHERE key = ?', [key]);

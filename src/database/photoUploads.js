@@ -15,6 +15,8 @@ export const queuePhotos = (tx, babyId, ids) =>
 export const countFailure = (tx, id) =>
   change(tx, 'UPDATE photoUploads SET failures = failures + 1 WHERE id = ?', [id]);
 
+export const forgiveFailures = (tx) => change(tx, 'UPDATE photoUploads SET failures = 0');
+
 export const finishUpload = (tx, id) => change(tx, 'DELETE FROM photoUploads WHERE id = ?', [id]);
 
 /** The photos that are not uploaded, oldest first, each `pending` or `failed`. */

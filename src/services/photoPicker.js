@@ -50,10 +50,8 @@ const fit = async (original, longSide, files) => {
 };
 
 /**
- * Makes a JPEG within PHOTO_LIMITS in the cache folder. The picture is measured once it has been
+ * Makes a JPEG of at most 1 MB in the cache folder. The picture is measured once it has been
  * turned upright, since a picker can give its sides the other way round, or as 0.
  */
-export const compressPhoto = (uri, files) =>
-  withRendered(ImageManipulator.manipulate(uri), (original) =>
-    fit(original, PHOTO_LIMITS.longSide, files),
-  );
+export const compressPhoto = (uri, longSide, files) =>
+  withRendered(ImageManipulator.manipulate(uri), (original) => fit(original, longSide, files));

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { applyReminders } from '../reminders/applyReminders.js';
 import { readReminders } from '../reminders/readReminders.js';
 import { readSnapshot } from '../widget/readSnapshot.js';
+import { loadSettings } from './storedSettings.js';
 
 const SHOWN_TOPICS = ['baby', 'entry', 'notebookRecord', 'timer'];
 
@@ -12,10 +13,11 @@ const SETTLE_MS = 150;
 // The open app and a background task may both ask, and an older reading must not finish last.
 const turns = new Mutex();
 
-/** Brings the reminders and the widget into line with an open logbook. */
-export const refreshDevice = ({ logbook, services, getSettings }) =>
+/** Brings the reminders and the widget into line with the log. */
+export const refreshDevice = ({ logbook, services }) =>
   turns.runExclusive(async () => {
-    const settings = await getSettings();
+    await logbook.open();
+    const settings = await loadSettings(services);
     const format = createFormat({ units: settings.units, hour12: services.locale.hour12() });
     const db = logbook.user && logbook.account.db;
     const reading = { db, settings, format, now: services.clock.now() };
@@ -26,13 +28,13 @@ export const refreshDevice = ({ logbook, services, getSettings }) =>
     }
   });
 
-/** Refreshes the device after every change to what it shows, until stopped. */
-export const keepDeviceCurrent = ({ logbook, services, getSettings }) => {
+/** Refreshes the device after every change to the log. Gives the way to ask for a refresh. */
+export const keepDeviceCurrent = ({ logbook, services }) => {
   let timer = null;
 
   // A sign-out can close the database under a refresh. It also starts the next one, as does every
   // change and return to the app, so a refresh that fails is left at that.
-  const refresh = () => refreshDevice({ logbook, services, getSettings }).catch(() => {});
+  const refresh = () => refreshDevice({ logbook, services }).catch(() => {});
 
   const refreshNow = () => {
     clearTimeout(timer);
@@ -44,18 +46,10 @@ export const keepDeviceCurrent = ({ logbook, services, getSettings }) => {
     timer ??= setTimeout(refreshNow, SETTLE_MS);
   };
 
-  const subscriptions = [
-    logbook.on('user', refreshSoon),
-    logbook.on('change', (topics) => SHOWN_TOPICS.some((t) => topics.includes(t)) && refreshSoon()),
-    // Timers stop once the app is left, and the clock or the zone may differ on its return.
-    services.foreground.subscribe(refreshNow),
-  ];
-
-  return {
-    refresh: refreshNow,
-    stop: () => {
-      clearTimeout(timer);
-      for (const unsubscribe of subscriptions) unsubscribe();
-    },
-  };
+  logbook.on('change', (topics) => {
+    if (topics.some((topic) => SHOWN_TOPICS.includes(topic))) refreshSoon();
+  });
+  // Timers stop once the app is left, and the clock or the zone may differ on its return.
+  services.foreground.subscribe(refreshNow);
+  return refreshSoon;
 };

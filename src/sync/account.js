@@ -54,14 +54,18 @@ export const openAccount = async ({ services, tokens, user, emit, onProfile }) =
   const engine = createEngine({ ...services, ...parts, setStatus, onProfile });
 
   /** One transaction, in which `tx.save(kind, patches, options)` saves records. */
-  const write = async (work, { upload = true } = {}) => {
-    const result = await db.write((tx) => {
+  const writeQuietly = (work) =>
+    db.write((tx) => {
       const by = { userId: user.id, now: serverClock.now() };
       const save = (kind, patches, options) =>
         saveRecords(tx, kind, patches, { ...by, ...options });
       return work({ ...tx, save });
     });
-    if (upload) engine.upload();
+
+  /** The same, and then an upload. */
+  const write = async (work) => {
+    const result = await writeQuietly(work);
+    engine.upload();
     return result;
   };
 
@@ -70,6 +74,8 @@ export const openAccount = async ({ services, tokens, user, emit, onProfile }) =
     send,
     photos,
     write,
+    writeQuietly,
+    upload: engine.upload,
     save: (kind, patches) => write((tx) => tx.save(kind, patches)),
     start: engine.start,
     sync: engine.sync,

@@ -1,3 +1,4 @@
+import { Explained } from '@cradlenote/core/explained.js';
 import { KINDS } from '@cradlenote/core/kinds.js';
 import { applyEdit, merge, stampAfter, unstamped } from '@cradlenote/core/merging.js';
 import { AT_ANY_TIME } from '@cradlenote/core/validation/check.js';
@@ -7,7 +8,7 @@ import { TABLES, clearBaby, putRecords, readRecords, removeRecord } from '../dat
 const cleaned = (kind, record) => {
   const { value, fields } = KINDS[kind].check(record, AT_ANY_TIME);
   if (value) return value;
-  throw Object.assign(new Error(Object.values(fields)[0].message), { code: 'invalid', fields });
+  throw new Explained(Object.values(fields)[0].message);
 };
 
 /**

@@ -109,7 +109,7 @@ describe('measurements', () => {
   it('show their change in the units of the device', () => {
     const change = (days, weightKg, units) => {
       const later = [shiftDate('2026-01-02', days), weightKg];
-      const [latest] = latestOf(weighed(GIRL, [['2026-01-02', 3.1], later]), 1);
+      const [latest] = latestOf(weighed(GIRL, [['2026-01-02', 3.1], later]));
       return wording.formatChange('weight', latest, createFormat({ units }));
     };
     assert.equal(change(1, 3.03, METRIC), '−70 g in 1 day');

@@ -6,7 +6,6 @@ import { ROOT } from '../../dev/environment.js';
 import { startInbox } from '../../dev/inbox.js';
 import { createDatabase } from '../../dev/postgres.js';
 import { serverSettings, spawnServer } from '../../dev/serverProcess.js';
-import { query } from '../support/backend.js';
 import { bottle, eventually, heardOf, listenTo, refused } from '../support/helpers.js';
 
 /** Production servers, started together on one new database. */
@@ -134,8 +133,7 @@ test('a server whose database connections are cut recovers by itself', async (t)
   const socket = await listenTo(t, servers[1].url, family.partner, family.baby);
   const acknowledged = await writeThrough(family, async (soFar) => {
     for (let cut = 0; cut < 3; cut += 1) {
-      await query(
-        database.url,
+      await database.query(
         `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
          WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()`,
       );

@@ -1,5 +1,4 @@
 import { after, before } from 'node:test';
-import { Client } from 'pg';
 import { createApiClient } from '../../dev/apiClient.js';
 import { startInbox } from '../../dev/inbox.js';
 import { freePort } from '../../dev/listen.js';
@@ -13,12 +12,6 @@ import { startServer } from '../../server/start.js';
 export const createClock = (base = Date) => {
   let offset = 0;
   return { now: () => base.now() + offset, advance: (ms) => (offset += ms) };
-};
-
-export const query = async (databaseUrl, text, values) => {
-  const client = new Client({ connectionString: databaseUrl });
-  await client.connect();
-  return (await client.query(text, values).finally(() => client.end())).rows;
 };
 
 /** The real server, on a database and an inbox of its own. */
@@ -39,7 +32,7 @@ export const startBackend = async () => {
     clock,
     logs,
     api: createApiClient({ url: server.url, inbox }),
-    query: (text, values) => query(database.url, text, values),
+    query: database.query,
     close: () => server.close().finally(() => Promise.all([inbox.close(), database.drop()])),
   };
 };

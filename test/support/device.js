@@ -60,11 +60,8 @@ export const createFiles = (kept = new Map()) => ({
   formPart: async (path, type) => new Blob([kept.get(path)], { type }),
   remove: async (start) =>
     [...kept.keys()].forEach((path) => path.startsWith(start) && kept.delete(path)),
-  chunks: async (uri, onChunk) => {
-    for (let start = 0; start < kept.get(uri).length; start += 1000) {
-      await onChunk(kept.get(uri).slice(start, start + 1000));
-    }
-  },
+  size: async (uri) => kept.get(uri).length,
+  readPart: async (uri, start, length) => kept.get(uri).slice(start, start + length),
   createTemporary: async (name) => {
     const parts = [];
     return {

@@ -1,0 +1,2 @@
+/** An error whose message is written for a parent to read. */
+export class Explained extends Error {}

@@ -1,0 +1,146 @@
+import { diaryDayId } from '../diary.js';
+import { derivedId } from '../ids.js';
+import { RECORD_TYPES } from '../recordTypes.js';
+import { MINUTE, toInstant } from '../time.js';
+import { FUTURE_LIMIT_MS } from '../validation/check.js';
+import { NOTE_LENGTH, checkEntry } from '../validation/entry.js';
+import { checkNotebookRecord } from '../validation/notebookRecord.js';
+import { LeftOut, joinNotes } from './values.js';
+
+const LATEST_MOMENT = Date.UTC(2199, 0);
+
+const IDENTIFYING = [
+  'amountMl',
+  'sideLeftSec',
+  'sideRightSec',
+  'tempC',
+  'heightCm',
+  'weightKg',
+  'headCm',
+  'medicineName',
+];
+
+/** Text in pieces that each fit a note or a diary day. */
+const piecesOf = (text) => text?.match(new RegExp(`[^]{1,${NOTE_LENGTH}}`, 'gu')) ?? [];
+
+/**
+ * Takes what a format's reader finds, and gives it ids and checks it. Times are epoch milliseconds.
+ * A reader works through a `place`, which has a `line`, and the `wall` time that is written on it.
+ */
+export const createCollector = ({ format, babyId, answers, now }) => {
+  const found = { entries: [], diaryDays: [], notebook: [], skipped: [], others: [], notices: [] };
+  const questions = new Map();
+  const occurrences = new Map();
+  let place = null;
+
+  const skip = (reason) => found.skipped.push({ line: place.line, reason });
+  const notice = (text) => found.notices.push({ line: place?.line ?? null, text });
+
+  // By the time as written, so that neither another zone nor dropped seconds make another id.
+  const idFor = (...values) => {
+    const identity = place.key
+      ? [place.key, values[0]]
+      : [Math.floor(place.wall / MINUTE), ...values];
+    const key = `${format.source} ${format.name} ${identity}`.toLowerCase();
+    const occurrence = (occurrences.get(key) ?? 0) + 1;
+    occurrences.set(key, occurrence);
+    if (occurrence > 1 && !place.key) notice('The same as an earlier line. Both are kept');
+    return derivedId('import', babyId, key, occurrence);
+  };
+
+  const problemsOf = (check, record) =>
+    check({ ...record, babyId: record.id, updatedAt: toInstant(now) }, { now }).fields;
+
+  /** `said` is the file's own wording of a value, for when the value cannot be kept as one. */
+  const entry = ({ type, start, end, said, note, id, ...values }) => {
+    if (start > now + FUTURE_LIMIT_MS) return skip('Its time is in the future');
+    const [first = null, ...rest] = note?.length > NOTE_LENGTH ? piecesOf(note) : [note || null];
+    const record = {
+      id:
+        id ??
+        idFor(
+          type,
+          ...IDENTIFYING.map((field) => values[field]),
+          type === 'other' && first?.replace(/[^\p{L}\p{N}]/gu, ''),
+        ),
+      babyId,
+      type,
+      startAt: toInstant(start),
+      endAt: end ? toInstant(Math.min(end, LATEST_MOMENT)) : null,
+      note: first,
+      ...values,
+    };
+    const problems = problemsOf(checkEntry, record);
+    const why = problems && Object.values(problems)[0].message;
+    if (why && type === 'other') return skip(why);
+    if (why) return other(start, [RECORD_TYPES[type].label, said].filter(Boolean).join(': '), note);
+    found.entries.push(record);
+    if (type === 'other' && !id) found.others.push({ line: place.line, text: first });
+    return rest.forEach((piece) => other(start, piece));
+  };
+
+  const other = (start, ...notes) => entry({ type: 'other', start, note: joinNotes(...notes) });
+
+  return {
+    babyId,
+    now,
+    entries: found.entries,
+    count: () => found.entries.length + found.notebook.length + found.skipped.length,
+    entry,
+    other,
+    skip,
+    notice,
+    nameChild: (child) => Object.assign(found, { child }),
+
+    /** Reads one line. If `read` throws LeftOut, the rest of the line is listed as skipped. */
+    at: (where, read) => {
+      place = where;
+      try {
+        read();
+      } catch (error) {
+        if (!(error instanceof LeftOut)) throw error;
+        skip(error.message);
+      }
+      place = null;
+    },
+
+    /** A vaccine or a first. One that does not fit the notebook is kept as an entry. */
+    notebook: ({ sort, start, title, note }) => {
+      const date = toInstant(place.wall).slice(0, 10);
+      const record = { id: idFor(sort, title), babyId, sort, date, title, note: note || null };
+      if (start > now || problemsOf(checkNotebookRecord, record)) other(start, title, note);
+      else found.notebook.push(record);
+    },
+
+    /** What passes a day's length goes into entries at its `start`. */
+    diary: ({ start, text }) => {
+      const date = toInstant(place.wall).slice(0, 10);
+      const [first, ...rest] = piecesOf(text.replace(/[\0\ud800-\udfff]/gu, '\ufffd'));
+      found.diaryDays.push({
+        id: diaryDayId(babyId, date),
+        babyId,
+        date,
+        text: first,
+        photoIds: [],
+      });
+      rest.forEach((piece) => other(start, piece));
+    },
+
+    /** Gives the parent's answer. Until there is one, the first option lets the reading go on. */
+    ask: (key, text, options) => {
+      const answer = Object.hasOwn(options, answers[key]) ? answers[key] : null;
+      questions.set(key, { key, text, options, answer });
+      return answer ?? Object.keys(options)[0];
+    },
+
+    finish: () => {
+      const asked = [...questions.values()];
+      if (asked.some(({ answer }) => answer === null)) {
+        Object.values(found)
+          .filter(Array.isArray)
+          .forEach((list) => list.splice(0));
+      }
+      return { ...found, questions: asked };
+    },
+  };
+};

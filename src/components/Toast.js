@@ -1,0 +1,65 @@
+import { SECOND } from '@cradlenote/core/time.js';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { RADIUS, SHADOW, SPACE, TARGET } from '../constants/tokens.js';
+import { makeStyles } from '../context/ThemeContext.js';
+import { useAttempt } from '../hooks/useAction.js';
+import { saveRecords } from '../store/records.js';
+import { showToast } from '../store/view.js';
+import Button from './Button.js';
+import { Line } from './Layout.js';
+import Text from './Text.js';
+
+const SHOWN_MS = 7 * SECOND;
+
+const Toast = () => {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const isFocused = useIsFocused();
+  const toast = useSelector((state) => (isFocused ? state.view.toast : null));
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(() => dispatch(showToast(null)), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, toast]);
+
+  const handleUndo = () => {
+    dispatch(showToast(null));
+    attempt(() => dispatch(saveRecords('entry', toast.undo)));
+  };
+
+  return (
+    toast && (
+      <Line role="status" style={styles.toast}>
+        <Text variant="label" style={styles.text}>
+          {toast.text}
+        </Text>
+        {toast.undo && <Button look="plain" title="Undo" onPress={handleUndo} />}
+      </Line>
+    )
+  );
+};
+
+const useStyles = makeStyles((colours) => ({
+  toast: {
+    position: 'absolute',
+    left: SPACE.l,
+    right: SPACE.l,
+    bottom: SPACE.s,
+    minHeight: TARGET,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.sheet,
+    boxShadow: SHADOW,
+    pointerEvents: 'box-none',
+  },
+  text: { flex: 1, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+}));
+
+export default Toast;

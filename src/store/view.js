@@ -1,0 +1,19 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { userChanged } from './session.js';
+
+/** A `date` of null follows today. A `toast` has a `text`, and perhaps entry patches to `undo` it. */
+const initialState = { date: null, toast: null };
+
+const slice = createSlice({
+  name: 'view',
+  initialState,
+  reducers: {
+    showDate: (state, { payload }) => ({ ...state, date: payload }),
+    showToast: (state, { payload }) => ({ ...state, toast: payload }),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(userChanged, (state, { payload }) => (payload ? state : initialState)),
+});
+
+export const view = slice.reducer;
+export const { showDate, showToast } = slice.actions;
