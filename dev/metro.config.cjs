@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const phones = require('../metro.config.cjs');
 
 const config = getDefaultConfig(__dirname);
 
@@ -7,9 +8,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
 
-// As on phones, a module runs when it is first used, so a launch pays for one screen only.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = phones.transformer.getTransformOptions;
 
 module.exports = config;

@@ -45,6 +45,9 @@ export const createFiles = () => {
       await Promise.all(doomed.map((request) => cache.delete(request)));
     },
 
+    // A blob goes with the page.
+    removeTemporary: async () => {},
+
     createTemporary: async (name) => {
       const parts = [];
       return {

@@ -9,13 +9,21 @@ import Touchable from './Touchable.js';
 const Button = ({ title, icon, look = 'filled', colour, busy, grow, style, ...props }) => {
   const styles = useStyles();
   const colours = useColours();
-  const ink = look === 'filled' ? 'onFill' : (colour ?? 'link');
+  const usualInk = look === 'filled' ? 'onFill' : (colour ?? 'link');
+  const ink = props.disabled ? 'outline' : usualInk;
   const fill = look === 'filled' && { backgroundColor: colours[colour ?? 'primary'] };
   return (
     <Touchable
       aria-busy={busy}
       {...props}
-      style={[styles.button, styles[look], fill, grow && styles.grow, style]}
+      style={[
+        styles.button,
+        styles[look],
+        fill,
+        grow && styles.grow,
+        props.disabled && styles.disabled,
+        style,
+      ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colours[ink]} />}
       {icon && !busy && <Icon name={icon} colour={ink} size={20} />}
@@ -37,6 +45,7 @@ const useStyles = makeStyles((colours) => ({
   },
   filled: { minHeight: 52 },
   soft: { backgroundColor: colours.inset, borderWidth: 1, borderColor: colours.divider },
+  disabled: { opacity: 1, backgroundColor: colours.track },
   grow: { flexGrow: 1, flexShrink: 1 },
   title: { flexShrink: 1 },
 }));

@@ -5,7 +5,15 @@ import Button from './Button.js';
 import { Column, Line } from './Layout.js';
 import Text from './Text.js';
 
-const ConfirmDialog = ({ title, text, yes, no = 'Cancel', onAnswer }) => {
+const ConfirmDialog = ({
+  title,
+  text,
+  yes,
+  no = 'Cancel',
+  colour = 'health',
+  children,
+  onAnswer,
+}) => {
   const styles = useStyles();
   return (
     <Portal>
@@ -13,9 +21,10 @@ const ConfirmDialog = ({ title, text, yes, no = 'Cancel', onAnswer }) => {
         <Column role="alertdialog" aria-label={title} gap="m" style={styles.content}>
           <Text variant="heading">{title}</Text>
           {text && <Text colour="muted">{text}</Text>}
+          {children}
           <Line wrap>
             <Button grow look="soft" title={no} onPress={() => onAnswer(false)} />
-            <Button grow colour="health" title={yes} onPress={() => onAnswer(true)} />
+            <Button grow colour={colour} title={yes} onPress={() => onAnswer(true)} />
           </Line>
         </Column>
       </Dialog>

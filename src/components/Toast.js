@@ -1,4 +1,3 @@
-import { SECOND } from '@cradlenote/core/time.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -12,8 +11,6 @@ import Button from './Button.js';
 import { Line } from './Layout.js';
 import Text from './Text.js';
 
-const SHOWN_MS = 7 * SECOND;
-
 const Toast = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -24,7 +21,7 @@ const Toast = () => {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => dispatch(showToast(null)), SHOWN_MS);
+    const timer = setTimeout(() => dispatch(showToast(null)), toast.until - Date.now());
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
@@ -36,10 +33,12 @@ const Toast = () => {
   return (
     toast && (
       <Line role="status" style={styles.toast}>
-        <Text variant="label" style={styles.text}>
+        <Text variant="label" colour="onToast" style={styles.text}>
           {toast.text}
         </Text>
-        {toast.undo && <Button look="plain" title="Undo" onPress={handleUndo} />}
+        {toast.undo && (
+          <Button look="plain" colour="onToast" icon="undo" title="Undo" onPress={handleUndo} />
+        )}
       </Line>
     )
   );
@@ -53,9 +52,7 @@ const useStyles = makeStyles((colours) => ({
     bottom: SPACE.s,
     minHeight: TARGET,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.sheet,
+    backgroundColor: colours.toast,
     boxShadow: SHADOW,
     pointerEvents: 'box-none',
   },

@@ -11,9 +11,9 @@ const Touchable = ({ label, role = 'button', disabled, style, onPress, ...props 
     {...props}
     style={({ pressed }) => [
       styles.target,
+      disabled && styles.disabled,
       style,
       pressed && styles.pressed,
-      disabled && styles.disabled,
     ]}
   />
 );

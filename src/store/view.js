@@ -1,5 +1,8 @@
+import { SECOND } from '@cradlenote/core/time.js';
 import { createSlice } from '@reduxjs/toolkit';
 import { userChanged } from './session.js';
+
+const TOAST_MS = 7 * SECOND;
 
 /** A `date` of null follows today. A `toast` has a `text`, and perhaps entry patches to `undo` it. */
 const initialState = { date: null, toast: null };
@@ -9,7 +12,10 @@ const slice = createSlice({
   initialState,
   reducers: {
     showDate: (state, { payload }) => ({ ...state, date: payload }),
-    showToast: (state, { payload }) => ({ ...state, toast: payload }),
+    showToast: {
+      prepare: (toast) => ({ payload: toast && { ...toast, until: Date.now() + TOAST_MS } }),
+      reducer: (state, { payload }) => ({ ...state, toast: payload }),
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(userChanged, (state, { payload }) => (payload ? state : initialState)),

@@ -26,6 +26,7 @@ export const databaseNameOf = (user) => `${folderOf(user)}.db`;
 
 export const eraseAccountFiles = async ({ sqlite, files }, user) => {
   await files.remove(folderOf(user));
+  await files.removeTemporary();
   await sqlite.remove(databaseNameOf(user));
 };
 

@@ -9,7 +9,12 @@ import { nextFeedAt } from '@cradlenote/core/reminders.js';
 import { toMs } from '@cradlenote/core/time.js';
 
 /** Shown in place of a snapshot while no one is signed in, or there is no baby. */
-export const EMPTY_WIDGET = { title: 'Cradlenote', text: 'Open the app to start your log' };
+export const EMPTY_WIDGET = {
+  title: 'Cradlenote',
+  text: 'Open the app to start your log',
+  facts: [],
+  buttons: [],
+};
 
 const NOTHING_YET = { value: '–', caption: 'none yet' };
 

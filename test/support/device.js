@@ -62,6 +62,7 @@ export const createFiles = (kept = new Map()) => ({
     [...kept.keys()].forEach((path) => path.startsWith(start) && kept.delete(path)),
   size: async (uri) => kept.get(uri).length,
   readPart: async (uri, start, length) => kept.get(uri).slice(start, start + length),
+  removeTemporary: async () => {},
   createTemporary: async (name) => {
     const parts = [];
     return {

@@ -37,7 +37,7 @@ const Day = ({ date, state, marking, onPress }) => {
   return (
     <Touchable
       label={formatDay(date.dateString, 'd MMMM yyyy')}
-      disabled={state === 'disabled'}
+      disabled={date.dateString > useToday()}
       style={marking?.selected && styles.selected}
       onPress={() => onPress(date)}
     >
