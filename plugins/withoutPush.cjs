@@ -1,0 +1,9 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+// Removes the push entitlement that expo-notifications and expo-widgets add; reminders are local.
+// Mods run in reverse order, so this plugin must stay first in app.json.
+module.exports = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
