@@ -5,7 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { ServicesContext } from '../../src/context/ServicesContext.js';
 import { createDeviceServices } from '../../src/services/device/index.js';
-import { mockNativeModule, nativeState } from './nativeMocks.js';
+import { expoModuleMocks, nativeState } from './nativeMocks.js';
 
 const services = createDeviceServices('https://api.example.com');
 const { files, reminders, sharing, DateTimePicker } = services;
@@ -32,9 +32,8 @@ describe('reminders', () => {
     [true, 'undetermined'],
     [false, 'denied'],
   ])('the status "denied" with canAskAgain=%s maps to %s', async (canAskAgain, expected) => {
-    mockNativeModule('ExpoNotificationPermissionsModule', {
-      getPermissionsAsync: async () => ({ status: 'denied', granted: false, canAskAgain }),
-    });
+    const { getPermissionsAsync } = expoModuleMocks.ExpoNotificationPermissionsModule;
+    getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: false, canAskAgain });
     expect(await reminders.permission()).toBe(expected);
   });
 });
@@ -105,16 +104,17 @@ describe('DateTimePicker', () => {
     });
   } else {
     const openDialog = NativeModules.RNCDatePicker.open;
+    const selectedDate = new Date(2026, 2, 5);
 
     beforeEach(() => {
       openDialog.mockReset();
-      openDialog.mockResolvedValue({ action: 'dateSetAction', year: 2026, month: 2, day: 5 });
+      openDialog.mockResolvedValue({ action: 'dateSetAction', timestamp: selectedDate.getTime() });
     });
 
     test('the dialog passes the selected date to onPick', async () => {
       const onPick = jest.fn();
       render(<PickerForm onPick={onPick} />);
-      await waitFor(() => expect(onPick.mock.calls).toEqual([[new Date(2026, 2, 5)]]));
+      await waitFor(() => expect(onPick.mock.calls).toEqual([[selectedDate]]));
     });
 
     test('a re-render does not reopen the dialog', () => {

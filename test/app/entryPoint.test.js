@@ -1,5 +1,6 @@
 // Runs the production index.js. Each test starts signed in, with the UI unmounted.
 import { HOUR, MINUTE, toInstant } from '@cradlenote/core/time.js';
+import { METRIC } from '@cradlenote/core/units.js';
 import {
   cleanup,
   configure,
@@ -7,12 +8,11 @@ import {
   render,
   screen,
   waitFor,
-} from '@testing-library/react-native/pure';
-import { requireNativeModule } from 'expo';
+} from '@testing-library/react-native';
 import { defineTask } from 'expo-task-manager';
 import { AppRegistry, Linking, Platform } from 'react-native';
 import appConfig from '../../app.json';
-import { nativeState, preferences } from './nativeMocks.js';
+import { expoModuleMocks, nativeState, preferences } from './nativeMocks.js';
 import { setServerResponses } from './serverMock.js';
 
 jest.mock('expo-task-manager', () => {
@@ -56,8 +56,11 @@ const setServerEntries = (entries) => {
 };
 
 const findByRole = async (role, name) => (await screen.findAllByRole(role, { name })).at(-1);
-const pressButton = async (name) => fireEvent.press(await findByRole('button', name));
 const getWidgetJson = () => JSON.stringify(nativeState.widget.content);
+
+const pressButton = async (name) => {
+  fireEvent.press(await findByRole('button', name));
+};
 
 const syncPartnerFeed = async () => {
   setServerEntries([partnerFeed]);
@@ -75,6 +78,7 @@ const signIn = async () => {
 };
 
 const signOut = async () => {
+  cleanup();
   render(<RootComponent />);
   fireEvent.press(await findByRole('tab', 'Settings'));
   await pressButton('Sign out');
@@ -86,7 +90,7 @@ const signOut = async () => {
 
 beforeAll(async () => {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com';
-  await preferences.set('settings', JSON.stringify({ reminderOn: true }));
+  await preferences.set('settings', JSON.stringify({ reminderOn: true, units: METRIC }));
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 
@@ -98,10 +102,14 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  if (!nativeState.keychain.has('tokens')) await signIn();
+  // SQLite reads and animations update state asynchronously, outside any act() scope.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await signIn();
 });
 
-afterEach(cleanup);
+afterEach(async () => {
+  if (nativeState.keychain.has('tokens')) await signOut();
+});
 
 test('tokens are stored with a keychain class that is readable while the phone is locked', () => {
   const { options } = nativeState.keychain.get('tokens');
@@ -109,7 +117,7 @@ test('tokens are stored with a keychain class that is readable while the phone i
 });
 
 test('the sync task is registered with the OS', () => {
-  const { registerTaskAsync } = requireNativeModule('ExpoBackgroundTask');
+  const { registerTaskAsync } = expoModuleMocks.ExpoBackgroundTask;
   expect(registerTaskAsync).toHaveBeenCalledWith('sync', { minimumInterval: 15 });
 });
 
@@ -158,7 +166,7 @@ test('a widget link opens Quick Entry on a cold start', async () => {
 test('a tapped reminder opens a feed entry on a cold start', async () => {
   await syncPartnerFeed();
   const [request] = nativeState.notifications.values();
-  const { getLastNotificationResponse } = requireNativeModule('ExpoNotificationsEmitter');
+  const { getLastNotificationResponse } = expoModuleMocks.ExpoNotificationsEmitter;
   getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
   render(<RootComponent />);
   expect(await findByRole('heading', 'Formula')).toBeOnTheScreen();

@@ -1,9 +1,9 @@
-import { requireNativeModule } from 'expo';
 import { NativeModules } from 'react-native';
 import { createKeyStore, createSqlite } from '../support/device.js';
 
 /** The values that the app has passed to the mocked native modules. */
 export const nativeState = { notifications: new Map(), keychain: new Map(), widget: {} };
+const { notifications, keychain, widget } = nativeState;
 
 const sqlite = createSqlite();
 export const sqliteMock = { openDatabaseAsync: sqlite.open, deleteDatabaseAsync: sqlite.remove };
@@ -13,54 +13,64 @@ export const keyValueStoreMock = {
   Storage: { getItemAsync: preferences.get, setItemAsync: preferences.set },
 };
 
-export const iosWidgetsMock = {
-  Widget: class {
-    constructor(name) {
-      nativeState.widget.name = name;
-    }
+class IosWidgetMock {
+  constructor(name) {
+    widget.name = name;
+  }
 
-    updateTimeline([{ props }]) {
-      nativeState.widget.content = props;
-    }
+  updateTimeline([{ props }]) {
+    widget.content = props;
+  }
+}
+
+/** Members that override jest-expo's default mocks, by native module name. */
+export const expoModuleMocks = {
+  ExpoWidgets: { Widget: IosWidgetMock },
+  ExpoBackgroundTask: { getStatusAsync: async () => 2, registerTaskAsync: jest.fn() },
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+  ExpoNotificationChannelGroupManager: {},
+  ExpoTopicSubscriptionModule: {},
+  ExpoNotificationPresenter: { getPresentedNotificationsAsync: async () => [] },
+  ExpoNotificationPermissionsModule: {
+    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   },
-};
-
-export const mockNativeModule = (name, members) =>
-  Object.assign(requireNativeModule(name), members);
-
-const mockNotifications = ({ notifications }) => {
-  mockNativeModule('ExpoNotificationScheduler', {
+  ExpoNotificationsEmitter: {
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+  },
+  ExpoNotificationScheduler: {
     scheduleNotificationAsync: async (identifier, content, trigger) => {
       notifications.set(identifier, { identifier, content, trigger });
       return identifier;
     },
     cancelScheduledNotificationAsync: async (identifier) => notifications.delete(identifier),
     getAllScheduledNotificationsAsync: async () => [...notifications.values()],
-  });
-  mockNativeModule('ExpoNotificationPresenter', { getPresentedNotificationsAsync: async () => [] });
-  mockNativeModule('ExpoNotificationPermissionsModule', {
-    getPermissionsAsync: async () => ({ granted: true }),
-  });
-  mockNativeModule('ExpoNotificationsEmitter', {
-    getLastNotificationResponse: jest.fn(() => null),
-    clearLastNotificationResponse: jest.fn(),
-  });
-};
-
-const mockSecureStore = ({ keychain }) =>
-  mockNativeModule('ExpoSecureStore', {
+  },
+  ExpoSecureStore: {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
     getValueWithKeyAsync: async (key) => keychain.get(key)?.value ?? null,
     setValueWithKeyAsync: async (value, key, options) => keychain.set(key, { value, options }),
     deleteValueWithKeyAsync: async (key) => keychain.delete(key),
-  });
+  },
+};
+
+const installExpoModuleMocks = () => {
+  const modulesCore = jest.requireMock('expo-modules-core');
+  const { NativeModule, requireNativeModule, requireOptionalNativeModule } = modulesCore;
+  modulesCore.requireNativeModule = (name) => {
+    // Libraries disable features when this module exists, as it does only inside Expo Go.
+    if (name === 'ExpoGo') return null;
+    if (!expoModuleMocks[name]) return requireNativeModule(name);
+    const defaultMock = requireOptionalNativeModule(name) ?? new NativeModule();
+    return Object.assign(defaultMock, expoModuleMocks[name]);
+  };
+};
 
 export const installNativeMocks = () => {
-  mockNotifications(nativeState);
-  mockSecureStore(nativeState);
+  installExpoModuleMocks();
   NativeModules.AndroidWidget = {
     getWidgetInfo: async () => [{ widgetId: 1 }],
-    drawWidgetById: (content, name) => Object.assign(nativeState.widget, { content, name }),
+    drawWidgetById: (content, name) => Object.assign(widget, { content, name }),
   };
   for (const pickerName of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
     NativeModules[`RNC${pickerName}Picker`] = { open: jest.fn() };

@@ -14,10 +14,6 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-sqlite', () => jest.requireActual('./nativeMocks.js').sqliteMock);
 jest.mock('expo-sqlite/kv-store', () => jest.requireActual('./nativeMocks.js').keyValueStoreMock);
-jest.mock(
-  '../../node_modules/expo-widgets/src/ExpoWidgets',
-  () => jest.requireActual('./nativeMocks.js').iosWidgetsMock,
-);
 jest.mock('../../src/api/server.js', () => jest.requireActual('./serverMock.js'));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
