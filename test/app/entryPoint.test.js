@@ -2,7 +2,7 @@
 import { HOUR, MINUTE, toInstant } from '@cradlenote/core/time.js';
 import { METRIC } from '@cradlenote/core/units.js';
 import {
-  cleanup,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
@@ -74,11 +74,11 @@ const signIn = async () => {
   fireEvent.changeText(screen.getByLabelText('Password'), 'lantern-otter-meadow');
   await pressButton('Sign in');
   await findByRole('button', 'Log Formula');
-  screen.unmount();
+  await cleanupAsync();
 };
 
 const signOut = async () => {
-  cleanup();
+  await cleanupAsync();
   render(<RootComponent />);
   fireEvent.press(await findByRole('tab', 'Settings'));
   await pressButton('Sign out');
