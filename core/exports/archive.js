@@ -74,23 +74,29 @@ export const createArchiveReader = (target) => {
   const readTar = createTarReader(MOST_FILE_BYTES);
   const reading = { source: 'Cradlenote archive', entries: [], diaryDays: [], notebook: [] };
   let manifest = null;
-  let isWhole = false;
+  let isComplete = false;
+  const counts = { records: 0, photos: 0 };
   const photoIdOf = (id) => copiedId({ id, babyId: manifest.baby.id }, target.babyId);
   const movers = createMovers(target, photoIdOf);
 
-  const take = ({ name, data }) => {
-    const [folder, stem] = name.split(/[/.]/);
-    if (folder === 'photos') return [{ id: photoIdOf(stem), bytes: data }];
+  const parseFile = ({ name, data }) => {
+    const [section, photoId] = name.split(/[/.]/);
+    if (section === 'photos') {
+      counts.photos += 1;
+      return [{ id: photoIdOf(photoId), bytes: data }];
+    }
     const content = JSON.parse(new TextDecoder().decode(data));
     manifest ??= content;
     if (manifest.format !== FORMAT) throw new Explained('This is not a Cradlenote archive');
     if (manifest.version > VERSION) throw new Explained('This archive needs a newer Cradlenote');
-    isWhole = folder === 'end';
-    const kind = COLLECTED_KINDS.find((each) => KINDS[each].collection === folder);
+    isComplete =
+      section === 'end' && content.records === counts.records && content.photos === counts.photos;
+    const kind = COLLECTED_KINDS.find((kindName) => KINDS[kindName].collection === section);
     for (const record of kind ? content : []) {
       const { value } = KINDS[kind].check(record, AT_ANY_TIME);
       if (!value) throw damaged();
-      reading[folder].push(...movers[kind](value, record));
+      reading[section].push(...movers[kind](value, record));
+      counts.records += 1;
     }
     return [];
   };
@@ -98,13 +104,13 @@ export const createArchiveReader = (target) => {
   return {
     push: (chunk) => {
       try {
-        return readTar(chunk).flatMap(take);
+        return readTar(chunk).flatMap(parseFile);
       } catch (error) {
         throw error instanceof Explained ? error : damaged();
       }
     },
     finish: () => {
-      if (!isWhole) throw damaged();
+      if (!isComplete) throw damaged();
       const { baby } = manifest;
       return {
         ...reading,

@@ -20,8 +20,11 @@ const IDENTIFYING = [
   'medicineName',
 ];
 
-/** Text in pieces that each fit a note or a diary day. */
-const piecesOf = (text) => text?.match(new RegExp(`[^]{1,${NOTE_LENGTH}}`, 'gu')) ?? [];
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/gu;
+const TEXT_CHUNK = new RegExp(`[^]{1,${NOTE_LENGTH}}`, 'gu');
+
+/** Splits `text` into chunks of NOTE_LENGTH, with U+FFFD for each NUL or lone surrogate. */
+const splitText = (text) => text.replace(UNSTORABLE_CHARACTER, '\ufffd').match(TEXT_CHUNK);
 
 /**
  * Takes what a format's reader finds, and gives it ids and checks it. Times are epoch milliseconds.
@@ -54,7 +57,7 @@ export const createCollector = ({ format, babyId, answers, now }) => {
   /** `said` is the file's own wording of a value, for when the value cannot be kept as one. */
   const entry = ({ type, start, end, said, note, id, ...values }) => {
     if (start > now + FUTURE_LIMIT_MS) return skip('Its time is in the future');
-    const [first = null, ...rest] = note?.length > NOTE_LENGTH ? piecesOf(note) : [note || null];
+    const [first, ...rest] = note ? splitText(note) : [null];
     const record = {
       id:
         id ??
@@ -115,7 +118,7 @@ export const createCollector = ({ format, babyId, answers, now }) => {
     /** What passes a day's length goes into entries at its `start`. */
     diary: ({ start, text }) => {
       const date = toInstant(place.wall).slice(0, 10);
-      const [first, ...rest] = piecesOf(text.replace(/[\0\ud800-\udfff]/gu, '\ufffd'));
+      const [first, ...rest] = splitText(text);
       found.diaryDays.push({
         id: diaryDayId(babyId, date),
         babyId,

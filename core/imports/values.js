@@ -16,8 +16,11 @@ export const quoted = (text) => `"${text.length > 40 ? `${text.slice(0, 40)}…`
 
 export const joinNotes = (...notes) => notes.filter(Boolean).join('\n');
 
+/** Returns `text` in lower case and NFKC form, which maps full-width characters to ASCII. */
+export const normaliseText = (text) => text.normalize('NFKC').toLowerCase();
+
 /** Lower-case letters and digits only, so that `Amount (oz.)` and `AMOUNT_OZ` are one name. */
-export const simplify = (text) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
+export const simplify = (text) => normaliseText(text).replace(/[^a-z0-9]/g, '');
 
 /** The row of `table` that a file's word names, if any. */
 export const lookUp = (table, word) =>
@@ -37,7 +40,7 @@ export const measured = (type, amount, unit) => {
   if (amount === null) return { type };
   const [field] = RECORD_TYPES[type].fields;
   const { quantity } = MEASURES[field];
-  const [ours, factor = 1] = lookUp(SPELLINGS[quantity], unit.normalize('NFKC')) ?? [];
+  const [ours, factor = 1] = lookUp(SPELLINGS[quantity], unit) ?? [];
   const value = ours ? toStored(quantity, amount * factor, { [quantity]: ours }) : NaN;
   return { type, [field]: value, said: `${amount} ${unit}`.trim() };
 };

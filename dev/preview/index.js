@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import App from '../../App.js';
 import { version } from '../../package.json';
 import { createServerLink } from '../../src/api/server.js';
@@ -15,10 +16,18 @@ import { createReminders } from './reminders.js';
 import { createSharing } from './sharing.js';
 import { createKeyStore, stored } from './storage.js';
 
+// Detaches inactive screens, which is the default on iOS and Android.
+enableScreens();
+
 const links = createLinks();
+const portableServices = createPortableServices();
+
+// expo-localization reports no hour cycle in Chromium.
+const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
 
 const services = {
-  ...createPortableServices(),
+  ...portableServices,
+  locale: { ...portableServices.locale, hour12: () => hour12 },
   // The server of this page sets it, so that one build serves any API.
   server: createServerLink(window.apiUrl),
   version,
@@ -29,7 +38,10 @@ const services = {
   files: createFiles(),
   sharing: createSharing(),
   printing: createPrinting(),
-  photoPermission: { request: async (source) => (await requestPermission(source)) === 'granted' },
+  photoPermission: {
+    request: async (source) =>
+      source === 'gallery' || (await requestPermission('camera')) === 'granted',
+  },
   systemSettings: { open: openPhoneSettings },
   widget: { update: async (snapshot) => stored('widget').set(snapshot) },
   splash: { hide: async () => {} },

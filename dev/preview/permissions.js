@@ -1,7 +1,7 @@
 import { stored } from './storage.js';
 import { element, showSystemDialog } from './systemDialog.js';
 
-const LABELS = { notifications: 'Notifications', camera: 'Camera', gallery: 'Photos' };
+const LABELS = { notifications: 'Notifications', camera: 'Camera' };
 
 const answers = stored('permissions', {});
 
@@ -10,15 +10,22 @@ const answer = (name, isAllowed) =>
 
 export const permission = (name) => answers.get()[name] ?? 'undetermined';
 
-/** As on a phone, the question is asked once. After that only the phone's settings change it. */
+const promptsByName = {};
+
+const showPrompt = async (name) => {
+  const choice = await showSystemDialog({
+    title: `Allow Cradlenote to use ${LABELS[name]}?`,
+    buttons: ['Deny', 'Allow'],
+    modal: true,
+  });
+  answer(name, choice === 'Allow');
+};
+
+/** Prompts at most once for the permission `name`. Concurrent requests share that prompt. */
 export const requestPermission = async (name) => {
   if (permission(name) === 'undetermined') {
-    const choice = await showSystemDialog({
-      title: `Allow Cradlenote to use ${LABELS[name]}?`,
-      buttons: ['Deny', 'Allow'],
-      modal: true,
-    });
-    answer(name, choice === 'Allow');
+    promptsByName[name] ??= showPrompt(name);
+    await promptsByName[name];
   }
   return permission(name);
 };

@@ -6,7 +6,7 @@ import { CRADLENOTE } from '../formats/cradlenote.js';
 import { GLOW } from '../formats/glow.js';
 import { HUCKLEBERRY } from '../formats/huckleberry.js';
 import { NARA } from '../formats/nara.js';
-import { LeftOut, simplify } from '../values.js';
+import { LeftOut, normaliseText, simplify } from '../values.js';
 import { createRowReader } from './row.js';
 
 /**
@@ -56,7 +56,7 @@ const readLines = (text, { delimiter, names, above }) => {
 
 const chooseChild = (log, names) => {
   const children = [
-    ...new Map(names.filter(Boolean).map((name) => [name.toLowerCase(), name])).values(),
+    ...new Map(names.filter(Boolean).map((name) => [normaliseText(name), name])).values(),
   ];
   const options = Object.fromEntries(children.map((child) => [child, child]));
   return children.length > 1 ? log.ask('child', 'Which child is this?', options) : children[0];
@@ -82,7 +82,7 @@ export const findCsv = (text) => {
         if (row.cells.slice(names.length).some(Boolean))
           throw new LeftOut('It has more cells than the header');
         const own = childOf(row);
-        if (own && own.toLowerCase() !== child.toLowerCase())
+        if (own && normaliseText(own) !== normaliseText(child))
           throw new LeftOut(`It is about ${own}`);
         const before = log.count();
         format.read(row, file);

@@ -4,7 +4,11 @@ const QUANTITY = /^(\d[\d.,]{0,20}|[.,]\d{1,20})\s?(\D{0,20})$/;
 // `1,250` and `1.250` can be either a thousand or a little over one.
 const EITHER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
-const digitsOf = (cell) => cell.replace(/(\d)[\s'’](?=\d{3})/g, '$1').match(QUANTITY);
+const matchQuantity = (cell) =>
+  cell
+    .normalize('NFKC')
+    .replace(/(\d)[\s'’](?=\d{3})/g, '$1')
+    .match(QUANTITY);
 
 /** Gives `read(cell)`. Whether a comma is a decimal mark is settled once, from the whole file. */
 export const createNumberReader = ({ lines, delimiter, log }) => {
@@ -13,7 +17,7 @@ export const createNumberReader = ({ lines, delimiter, log }) => {
   const settleMark = (example) => {
     const marks = new Set();
     for (const cell of lines.flatMap(({ cells }) => cells)) {
-      const digits = digitsOf(cell)?.[1] ?? '';
+      const digits = matchQuantity(cell)?.[1] ?? '';
       if (/^\d*[.,]\d+$/.test(digits) && !EITHER.test(digits)) marks.add(digits.match(/[.,]/)[0]);
     }
     if (marks.size === 1) return [...marks][0];
@@ -33,7 +37,7 @@ export const createNumberReader = ({ lines, delimiter, log }) => {
 
   return (cell, { bare = false } = {}) => {
     if (!cell) return [null, ''];
-    const [, digits = 'none', unit = ''] = digitsOf(cell) ?? [];
+    const [, digits = 'none', unit = ''] = matchQuantity(cell) ?? [];
     const plain =
       markOf(digits, unit) === ','
         ? digits.replaceAll('.', '').replace(',', '.')

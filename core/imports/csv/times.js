@@ -1,7 +1,7 @@
 import { Explained } from '../../explained.js';
-import { MINUTE } from '../../time.js';
+import { DAY, MINUTE, SECOND } from '../../time.js';
 import { hourOf, monthOf, wallTime } from '../dates.js';
-import { LeftOut, quoted } from '../values.js';
+import { LeftOut, normaliseText, quoted } from '../values.js';
 
 const PART = '(\\d{1,4}|[a-z]{3,9})';
 const DATE = `(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6},? )?${PART}([-/. ]{1,2})${PART}[-/., ]{1,2}(\\d{1,4})`;
@@ -9,7 +9,17 @@ const CLOCK = '(\\d\\d?)[:.](\\d\\d)(?::(\\d\\d)(?:\\.\\d{1,9})?)? ?(?:([ap])\\.
 const OFFSET = ' ?(?:(z|utc)|(?:utc)?([+-])(\\d\\d):?(\\d\\d))';
 const TIME = new RegExp(`^${DATE}(?:(?:,? |t)${CLOCK}(?:${OFFSET})?)?$`);
 
-const partsOf = (cell) => cell.length < 60 && cell.toLowerCase().replace(/\s+/g, ' ').match(TIME);
+const matchTime = (cell) =>
+  cell.length < 60 && normaliseText(cell).replace(/\s+/g, ' ').match(TIME);
+
+// A spreadsheet cell without a date format holds days since SERIAL_EPOCH. This covers 2009 to 2064.
+const SERIAL_DATE = /^[45]\d{4}([.,]\d{1,15})?$/;
+const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+
+const parseSerialDate = (cell) => {
+  const dayCount = Number(cell.replace(',', '.'));
+  return SERIAL_EPOCH + Math.round((dayCount * DAY) / SECOND) * SECOND;
+};
 
 const NUMBERED_DAY = /^(\d\d?)[-/.](\d\d?)[-/.]\d/;
 
@@ -49,7 +59,8 @@ export const createTimeReader = ({ lines, log, format }) => {
   };
 
   return (cell) => {
-    const parts = partsOf(cell);
+    if (SERIAL_DATE.test(cell)) return { wall: parseSerialDate(cell), offset: null };
+    const parts = matchTime(cell);
     const unreadable = () => new LeftOut(`${quoted(cell)} is not a date and time that can be read`);
     if (!parts) throw unreadable();
     const [year, month, day] = dateOf(cell, parts.slice(1, 5));
