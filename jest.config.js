@@ -4,6 +4,7 @@ const UNTRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@?expo',
+  '@noble',
   '@reduxjs',
   'color',
   'immer',

@@ -1,10 +1,23 @@
-import { parse, v5 } from 'uuid';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { v4 } from 'uuid';
 
-// Stored ids are derived from this value, so it never changes.
-const NAMESPACE = parse('8f0c7a52-5b1e-4d39-9c64-2e7b1a0d43f6');
+const textEncoder = new TextEncoder();
 
-/** The same parts give the same id on every phone, so that two phones make one record. */
-export const derivedId = (...parts) => v5(JSON.stringify(parts), NAMESPACE);
+/**
+ * Returns a UUID hashed from `parts`, so that two phones give one record the same id. Stored
+ * records depend on the result, so the algorithm must not change.
+ */
+export const derivedId = (...parts) =>
+  v4({ random: sha256(textEncoder.encode(JSON.stringify(parts))) });
+
+/**
+ * Converts the UUID `id` to version 7, with `timeMs` as its timestamp. Ids that sort by time make
+ * a bulk insert append to the primary key index, instead of rewriting all of its pages.
+ */
+export const toTimeOrderedId = (id, timeMs) => {
+  const timestamp = timeMs.toString(16).padStart(12, '0');
+  return `${timestamp.slice(0, 8)}-${timestamp.slice(8)}-7${id.slice(15)}`;
+};
 
 /** A record keeps its id in its own baby's log. In another's it has one that follows from it. */
 export const copiedId = (record, babyId) =>

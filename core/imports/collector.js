@@ -1,5 +1,5 @@
 import { diaryDayId } from '../diary.js';
-import { derivedId } from '../ids.js';
+import { derivedId, toTimeOrderedId } from '../ids.js';
 import { RECORD_TYPES } from '../recordTypes.js';
 import { MINUTE, toInstant } from '../time.js';
 import { FUTURE_LIMIT_MS } from '../validation/check.js';
@@ -39,16 +39,16 @@ export const createCollector = ({ format, babyId, answers, now }) => {
   const skip = (reason) => found.skipped.push({ line: place.line, reason });
   const notice = (text) => found.notices.push({ line: place?.line ?? null, text });
 
-  // By the time as written, so that neither another zone nor dropped seconds make another id.
-  const idFor = (...values) => {
-    const identity = place.key
-      ? [place.key, values[0]]
-      : [Math.floor(place.wall / MINUTE), ...values];
+  // Uses the row's own key, or else its wall-clock minute, which no zone or dropped seconds change.
+  const deriveRecordId = (...values) => {
+    const wallMinute = Math.floor(place.wall / MINUTE);
+    const identity = place.key ? [place.key, values[0]] : [wallMinute, ...values];
     const key = `${format.source} ${format.name} ${identity}`.toLowerCase();
     const occurrence = (occurrences.get(key) ?? 0) + 1;
     occurrences.set(key, occurrence);
     if (occurrence > 1 && !place.key) notice('The same as an earlier line. Both are kept');
-    return derivedId('import', babyId, key, occurrence);
+    const id = derivedId('import', babyId, key, occurrence);
+    return place.key ? id : toTimeOrderedId(id, wallMinute * MINUTE);
   };
 
   const problemsOf = (check, record) =>
@@ -61,7 +61,7 @@ export const createCollector = ({ format, babyId, answers, now }) => {
     const record = {
       id:
         id ??
-        idFor(
+        deriveRecordId(
           type,
           ...IDENTIFYING.map((field) => values[field]),
           type === 'other' && first?.replace(/[^\p{L}\p{N}]/gu, ''),
@@ -110,7 +110,14 @@ export const createCollector = ({ format, babyId, answers, now }) => {
     /** A vaccine or a first. One that does not fit the notebook is kept as an entry. */
     notebook: ({ sort, start, title, note }) => {
       const date = toInstant(place.wall).slice(0, 10);
-      const record = { id: idFor(sort, title), babyId, sort, date, title, note: note || null };
+      const record = {
+        id: deriveRecordId(sort, title),
+        babyId,
+        sort,
+        date,
+        title,
+        note: note || null,
+      };
       if (start > now || problemsOf(checkNotebookRecord, record)) other(start, title, note);
       else found.notebook.push(record);
     },

@@ -23,8 +23,10 @@ export const normaliseText = (text) => text.normalize('NFKC').toLowerCase();
 export const simplify = (text) => normaliseText(text).replace(/[^a-z0-9]/g, '');
 
 /** The row of `table` that a file's word names, if any. */
-export const lookUp = (table, word) =>
-  Object.hasOwn(table, simplify(word)) ? table[simplify(word)] : undefined;
+export const lookUp = (table, word) => {
+  const key = simplify(word);
+  return Object.hasOwn(table, key) ? table[key] : undefined;
+};
 
 // Each spelling as one of our units and a factor. `ft.in` and `lbs.oz` are decimal feet and pounds.
 // prettier-ignore

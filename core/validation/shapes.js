@@ -3,8 +3,9 @@ import { round } from '../numbers.js';
 import { toInstant, toMs } from '../time.js';
 import { METRIC, QUANTITIES, unitOf } from '../units.js';
 
-const EARLIEST_DATE = '1970-01-01';
-const LATEST_DATE = '2199-12-31';
+const MIN_TIME_MS = toMs('1970-01-01');
+const MAX_TIME_MS = toMs('2199-12-31');
+const CANONICAL_INSTANT_SUFFIX = /\.\d{3}Z$/;
 
 /** The options of a zod refinement that carries a code of ours. */
 export const coded = (code, error) => ({ error, params: { code } });
@@ -28,17 +29,19 @@ export const name = (max, message) => text(max, z.string(message).trim().min(1, 
 
 export const id = z.guid('Not a valid id').toLowerCase();
 
-const inCalendar = [
-  (value) => toMs(value) >= toMs(EARLIEST_DATE) && toMs(value) <= toMs(LATEST_DATE),
-  coded('out_of_range', 'Check the year'),
-];
+const YEAR_ERROR = coded('out_of_range', 'Check the year');
 
-export const date = z.iso.date('Enter a date').refine(...inCalendar);
+const isInSupportedRange = (value) => {
+  const timeMs = toMs(value);
+  return timeMs >= MIN_TIME_MS && timeMs <= MAX_TIME_MS;
+};
+
+export const date = z.iso.date('Enter a date').refine(isInSupportedRange, YEAR_ERROR);
 
 export const instant = z.iso
   .datetime({ offset: true, error: 'Enter a time' })
-  .refine(...inCalendar)
-  .transform((value) => toInstant(toMs(value)));
+  .refine(isInSupportedRange, YEAR_ERROR)
+  .transform((value) => (CANONICAL_INSTANT_SUFFIX.test(value) ? value : toInstant(toMs(value))));
 
 export const number = ({ min, max, decimals = 0, unit = '' }) => {
   const message = `Enter ${min} to ${max} ${unit}`.trim();

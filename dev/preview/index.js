@@ -25,8 +25,16 @@ const portableServices = createPortableServices();
 // expo-localization reports no hour cycle in Chromium.
 const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
 
+// The browser's SQLite has no shared memory, so it supports WAL only with an exclusive lock.
+const openDatabase = async (name) => {
+  const connection = await portableServices.sqlite.open(name);
+  await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return connection;
+};
+
 const services = {
   ...portableServices,
+  sqlite: { ...portableServices.sqlite, open: openDatabase },
   locale: { ...portableServices.locale, hour12: () => hour12 },
   // The server of this page sets it, so that one build serves any API.
   server: createServerLink(window.apiUrl),

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useEffect, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { PALETTES } from '../constants/tokens.js';
 import { useServices } from './ServicesContext.js';
@@ -20,9 +20,9 @@ export const makeStyles = (toStyles) => {
 };
 
 const toPaperTheme = (scheme) => {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { primary, scrim, track } = PALETTES[scheme];
-  return { ...base, colors: { ...base.colors, primary, backdrop: scrim, surfaceVariant: track } };
+  const colors = { ...DefaultTheme.colors, primary, backdrop: scrim, surfaceVariant: track };
+  return { dark: scheme === 'dark', colors };
 };
 
 export const ThemeProvider = ({ children }) => {

@@ -1,17 +1,26 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { MIGRATIONS } from './migrations.js';
 
-// Large pages and a large cache keep an import of years from rewriting the indexes over and over.
-const SETTINGS =
-  'PRAGMA page_size = 32768; PRAGMA cache_size = -64000; PRAGMA secure_delete = FAST';
+// page_size, cache_size and temp_store reduce the file writes of bulk inserts.
+const PRAGMAS = `
+  PRAGMA page_size = 32768;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -64000;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA secure_delete = FAST`;
+
+const MAX_CONCURRENT_READS = 16;
 
 /**
- * Opens one account's database. Every read and write takes its turn, since transactions on one
- * connection would otherwise run into each other. `onChange` hears of a write after its commit.
+ * Opens the database `name`. Reads run concurrently, and a transaction runs exclusively, because
+ * all share one connection. `onChange(topics)` is called after each commit that changed data.
  */
 export const openDatabase = async (sqlite, name, onChange) => {
   const connection = await sqlite.open(name);
-  const turns = new Mutex();
+  const semaphore = new Semaphore(MAX_CONCURRENT_READS);
+  const runShared = (task) => semaphore.runExclusive(task, 1);
+  const runExclusive = (task) => semaphore.runExclusive(task, MAX_CONCURRENT_READS);
   const all = (sql, params = []) => connection.getAllAsync(sql, params);
   const run = (sql, params = []) => connection.runAsync(sql, params);
 
@@ -19,7 +28,7 @@ export const openDatabase = async (sqlite, name, onChange) => {
   const write = async (work) => {
     const topics = new Set();
     let result;
-    await turns.runExclusive(() =>
+    await runExclusive(() =>
       connection.withTransactionAsync(async () => {
         result = await work({ all, run, changed: (topic) => topics.add(topic) });
       }),
@@ -28,7 +37,7 @@ export const openDatabase = async (sqlite, name, onChange) => {
     return result;
   };
 
-  await connection.execAsync(SETTINGS);
+  await connection.execAsync(PRAGMAS);
   const [{ user_version: version }] = await all('PRAGMA user_version');
   if (version < MIGRATIONS.length) {
     const steps = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`];
@@ -36,8 +45,8 @@ export const openDatabase = async (sqlite, name, onChange) => {
   }
 
   return {
-    all: (sql, params) => turns.runExclusive(() => all(sql, params)),
+    all: (sql, params) => runShared(() => all(sql, params)),
     write,
-    close: () => turns.runExclusive(() => connection.closeAsync()),
+    close: () => runExclusive(() => connection.closeAsync()),
   };
 };

@@ -3,6 +3,7 @@ import { KINDS } from '@cradlenote/core/kinds.js';
 import { merge } from '@cradlenote/core/merging.js';
 import { SORTS } from '@cradlenote/core/notebook/sorts.js';
 import { RECORD_TYPES } from '@cradlenote/core/recordTypes.js';
+import { dequal } from 'dequal';
 import * as outbox from '../database/outbox.js';
 import { putRecords } from '../database/records.js';
 
@@ -13,6 +14,8 @@ const isKnown = ({ type, sort }) => (!type || RECORD_TYPES[type]) && (!sort || S
 
 // The server keeps the id that a day was first given. Here a day's id follows from its date.
 const underOwnId = (day) => ({ ...day, id: diaryDayId(day.babyId, day.date) });
+
+const hasSameContent = (a, b) => dequal({ ...a, syncedAt: null }, { ...b, syncedAt: null });
 
 /**
  * Takes in the server's versions, whether pulled, heard live or given in answer to an upload. A
@@ -29,18 +32,15 @@ export const receiveRecords = async (tx, kind, received) => {
   const untouched = records.filter(({ id }) => !waiting.has(id));
   await putRecords(tx, kind, untouched, { onlyIfNewer: true });
 
-  const meetings = records
-    .filter(({ id }) => waiting.has(id))
-    .map((theirs) => ({ theirs, merged: merge(kind, theirs, waiting.get(theirs.id)) }));
-  await putRecords(
-    tx,
-    kind,
-    meetings.map(({ merged }) => merged),
-  );
-  const settled = [];
-  for (const { theirs, merged } of meetings) {
-    if (merged === theirs) settled.push(theirs.id);
-    else await outbox.setBase(tx, kind, theirs);
+  const changedRecords = [];
+  const acknowledgedIds = [];
+  for (const remote of records.filter(({ id }) => waiting.has(id))) {
+    const local = waiting.get(remote.id);
+    const merged = merge(kind, remote, local);
+    if (!hasSameContent(merged, local)) changedRecords.push(merged);
+    if (merged === remote) acknowledgedIds.push(remote.id);
+    else await outbox.setBase(tx, kind, remote);
   }
-  await outbox.dequeue(tx, kind, settled);
+  await putRecords(tx, kind, changedRecords);
+  await outbox.dequeue(tx, kind, acknowledgedIds);
 };

@@ -11,7 +11,7 @@ import { inChunks } from './inChunks.js';
 import { readArchive } from './reading.js';
 
 // A day can come in several versions, each of which must meet the one before.
-const CHUNK_SIZES = { entry: 2000, diaryDay: 1, notebookRecord: 2000 };
+const CHUNK_SIZES = { entry: 5000, diaryDay: 1, notebookRecord: 2000 };
 const BIRTH_DETAILS = ['birthWeightKg', 'birthLengthCm', 'dueDate'];
 
 export const importsOf = (babyId) => ({ babyId, key: 'imports' });

@@ -1,3 +1,4 @@
+import { toTimeOrderedId } from '@cradlenote/core/ids.js';
 import uuid from 'react-native-uuid';
 
-export const newId = () => uuid.v4();
+export const newId = () => toTimeOrderedId(uuid.v4(), Date.now());

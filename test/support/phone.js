@@ -6,6 +6,9 @@ import { createLogbook } from '../../src/sync/logbook.js';
 import { createClock } from './backend.js';
 import { createFiles, createKeyStore, createSignal, createSqlite } from './device.js';
 
+/** A phone does not store the `syncedAt` of its own writes, so comparisons exclude that field. */
+export const omitSyncedAt = ({ syncedAt, ...record }) => record;
+
 /**
  * The app's real log and sync, without screens. A test can set `offline`, or put its own
  * `carry(request, send)` and `deliver(payload, listener)` between the phone and the server.
@@ -62,8 +65,12 @@ export const createPhone = async ({ url, clock: worldClock }, parent) => {
     account: () => phone.logbook.account,
     sync: () => phone.account().sync(),
     status: () => phone.account().status(),
-    all: (kind) => selectRecords(phone.account().db, kind, 'ORDER BY id'),
-    get: (kind, id) => readRecord(phone.account().db, { kind, id }),
+    all: async (kind) =>
+      (await selectRecords(phone.account().db, kind, 'ORDER BY id')).map(omitSyncedAt),
+    get: async (kind, id) => {
+      const record = await readRecord(phone.account().db, { kind, id });
+      return record && omitSyncedAt(record);
+    },
     save: async (kind, patch) =>
       (await phone.account().save(kind, [{ id: randomUUID(), ...patch }]))[0],
   };

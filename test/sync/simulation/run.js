@@ -4,7 +4,7 @@ import { KINDS } from '@cradlenote/core/kinds.js';
 import { MINUTE } from '@cradlenote/core/time.js';
 import { createRandom } from '../../../dev/random.js';
 import { Unreachable } from '../../../src/api/errors.js';
-import { createPhone } from '../../support/phone.js';
+import { createPhone, omitSyncedAt } from '../../support/phone.js';
 import { createActions } from './actions.js';
 import { createLedger } from './ledger.js';
 
@@ -96,7 +96,7 @@ export const simulate = async (backend, seed, tamper = (request) => request) => 
     ledger.check(stored);
     for (const phone of phones) {
       const held = await Promise.all(Object.keys(KINDS).map(phone.all));
-      assert.deepEqual(byId(held.flat()).map(filled), stored.map(filled));
+      assert.deepEqual(byId(held.flat()).map(filled), stored.map(omitSyncedAt).map(filled));
     }
   } finally {
     for (const phone of phones) {
