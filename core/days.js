@@ -1,10 +1,10 @@
 // A date is a `YYYY-MM-DD` string naming a calendar day in this device's time zone.
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { DAY, toMs } from './time.js';
 
 /** The date of a moment given as a Date, epoch milliseconds or an ISO instant. */
 export const dateOf = (moment) => formatISO(new Date(moment), { representation: 'date' });
@@ -15,8 +15,8 @@ export const shiftDate = (date, days) => dateOf(addDays(parseISO(date), days));
 
 export const shiftMonths = (date, months) => dateOf(addMonths(parseISO(date), months));
 
-export const daysBetween = (earlier, later) =>
-  differenceInCalendarDays(parseISO(later), parseISO(earlier));
+// toMs parses a date as midnight UTC, where every day has 24 hours.
+export const daysBetween = (earlier, later) => (toMs(later) - toMs(earlier)) / DAY;
 
 /** From the start of `first` up to, but not including, the end of `last`. */
 export const dayRange = (first, last = first) => ({

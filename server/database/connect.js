@@ -51,9 +51,20 @@ export const openDatabase = async (config, logger) => {
   return db;
 };
 
-/** The connections over which server processes pass live events to each other. */
+/**
+ * Opens the pool for Socket.IO's adapter, which calls `connect` to LISTEN and `query` to NOTIFY.
+ * Each has one connection of its own, so events stay in order and neither starves the other.
+ */
 export const openEventPool = (config, onError) => {
-  // One listens and one sends, which keeps the events in order.
-  const pool = new Pool({ ...connectionTo(config), max: 2 });
-  return pool.on('error', onError).on('connect', (client) => client.on('error', onError));
+  const createPool = () => new Pool({ ...connectionTo(config), max: 1 }).on('error', onError);
+  const [listenPool, notifyPool] = [createPool(), createPool()];
+  return {
+    connect: async () => {
+      const client = await listenPool.connect();
+      // The adapter reconnects without releasing a dropped client, which would exhaust the pool.
+      return client.on('error', onError).once('end', () => client.release(true));
+    },
+    query: (text, values) => notifyPool.query(text, values),
+    end: () => Promise.all([listenPool.end(), notifyPool.end()]),
+  };
 };

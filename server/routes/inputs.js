@@ -4,7 +4,11 @@ import { reader } from '../validate.js';
 
 export const readId = reader({ id: shape.id });
 
-export const readBabyId = reader({ babyId: shape.id.optional() });
+const readBabyId = reader({ babyId: shape.id.optional() });
+
+/** Returns `input.babyId`, or the id of the caller's only baby if it is omitted. */
+export const resolveBabyId = async (input, caller, babies) =>
+  readBabyId(input).babyId ?? babies.onlyBabyOf(caller);
 
 const readOwnId = reader({ id: shape.id.optional() });
 

@@ -3,7 +3,7 @@ import * as shape from '@cradlenote/core/validation/shapes.js';
 import multer from 'multer';
 import { ApiError, invalidField } from '../errors.js';
 import { reader } from '../validate.js';
-import { readBabyId, readId } from './inputs.js';
+import { readId, resolveBabyId } from './inputs.js';
 
 const readSize = reader({ size: shape.oneOf(['full', 'thumb']).default('full') });
 
@@ -23,7 +23,7 @@ const receiveFile = (request, response, next) =>
 export const photoRoutes = (app, { photos, babies }) => {
   app.post('/photos', receiveFile, async ({ caller, body, file }, response) => {
     const { id } = readId(body);
-    const babyId = readBabyId(body).babyId ?? (await babies.onlyBabyOf(caller));
+    const babyId = await resolveBabyId(body, caller, babies);
     response.status(201).json(await photos.add(caller, { id, babyId, file: file.buffer }));
   });
 

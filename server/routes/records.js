@@ -2,15 +2,13 @@ import { BATCH_SIZE, COLLECTED_KINDS, KINDS } from '@cradlenote/core/kinds.js';
 import * as shape from '@cradlenote/core/validation/shapes.js';
 import { z } from 'zod';
 import { reader } from '../validate.js';
-import { readBabyId, recordAt } from './inputs.js';
+import { recordAt, resolveBabyId } from './inputs.js';
 
 const readBatch = reader({ entries: shape.list(z.unknown(), BATCH_SIZE, 'entries') });
 const readSince = reader({ since: shape.instant.optional() });
 const readHome = reader({ babyId: shape.id.nullish() });
 
 export const recordRoutes = (app, { records, changes, babies }) => {
-  const babyIn = (input, caller) => readBabyId(input).babyId ?? babies.onlyBabyOf(caller);
-
   for (const kind of COLLECTED_KINDS) {
     app.put(`${KINDS[kind].path}/:id`, async (request, response) => {
       const { caller } = request;
@@ -19,14 +17,14 @@ export const recordRoutes = (app, { records, changes, babies }) => {
       const babyId =
         kind === 'notebookRecord'
           ? (readHome(record).babyId ?? null)
-          : await babyIn(record, caller);
+          : await resolveBabyId(record, caller, babies);
       response.json(await records.writeOne({ caller, kind, babyId }, record));
     });
   }
 
   app.post('/entries/batch', async ({ caller, body }, response) => {
     const { entries } = readBatch(body);
-    const babyId = await babyIn(body, caller);
+    const babyId = await resolveBabyId(body, caller, babies);
     const { stored, refused } = await records.writeMany({ caller, kind: 'entry', babyId }, entries);
     const rejected = refused.map(({ id, index, error: { code, message, details } }) => ({
       id,
@@ -40,7 +38,7 @@ export const recordRoutes = (app, { records, changes, babies }) => {
 
   app.get('/changes', async ({ caller, query }, response) => {
     const { since } = readSince(query);
-    response.json(await changes.ofBaby(caller, await babyIn(query, caller), since));
+    response.json(await changes.ofBaby(caller, await resolveBabyId(query, caller, babies), since));
   });
 
   app.get('/me/changes', async ({ caller, query }, response) =>

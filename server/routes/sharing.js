@@ -1,17 +1,15 @@
 import { checkEmail, checkInviteCode, email } from '@cradlenote/core/validation/account.js';
 import * as shape from '@cradlenote/core/validation/shapes.js';
 import { reader, validate } from '../validate.js';
-import { readBabyId } from './inputs.js';
+import { resolveBabyId } from './inputs.js';
 
 const readInvitee = reader({ email: email.nullish() });
 const readUserId = reader({ userId: shape.id });
 
 export const sharingRoutes = (app, { sharing, babies }) => {
-  const babyIn = (input, caller) => readBabyId(input).babyId ?? babies.onlyBabyOf(caller);
-
   app.post('/invites', async ({ caller, body }, response) => {
     const to = readInvitee(body).email;
-    const invite = await sharing.invite(caller, await babyIn(body, caller));
+    const invite = await sharing.invite(caller, await resolveBabyId(body, caller, babies));
     if (to) await sharing.mailInvite(caller, invite.code, to);
     response.status(201).json(invite);
   });
@@ -28,7 +26,7 @@ export const sharingRoutes = (app, { sharing, babies }) => {
 
   app.delete('/members/:userId', async ({ caller, params, query }, response) => {
     const { userId } = readUserId(params);
-    await sharing.removeMember(caller, await babyIn(query, caller), userId);
+    await sharing.removeMember(caller, await resolveBabyId(query, caller, babies), userId);
     response.json({});
   });
 };

@@ -66,6 +66,12 @@ const assertHears = (socket, { owner, baby }) => {
   });
 };
 
+const terminateConnections = (database) =>
+  database.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()`,
+  );
+
 test('events, removal and sign-out reach a phone on another process', async (t) => {
   const [one, two] = (await startCluster(t, 2)).servers;
   const family = await one.api.createFamily();
@@ -133,16 +139,23 @@ test('a server whose database connections are cut recovers by itself', async (t)
   const socket = await listenTo(t, servers[1].url, family.partner, family.baby);
   const acknowledged = await writeThrough(family, async (soFar) => {
     for (let cut = 0; cut < 3; cut += 1) {
-      await database.query(
-        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-         WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()`,
-      );
+      await terminateConnections(database);
       const count = soFar.length;
       await eventually(() => assert.ok(soFar.length > count + 30));
     }
   });
   await assertAllStored(family.owner, family.baby, acknowledged);
   await assertHears(socket, family);
+});
+
+test('live events resume after each of several connection losses', async (t) => {
+  const { servers, database } = await startCluster(t, 2);
+  const family = await servers[0].api.createFamily();
+  const socket = await listenTo(t, servers[1].url, family.partner, family.baby);
+  for (let lossCount = 0; lossCount < 3; lossCount += 1) {
+    await terminateConnections(database);
+    await assertHears(socket, family);
+  }
 });
 
 test('while the mail server is down the parent is told so, whatever the address', async (t) => {

@@ -29,7 +29,7 @@ const IntervalStepper = ({ minutes, onChange }) => {
       label="Time between feeds"
       hint={formatDuration(minutes * MINUTE)}
       unit="h"
-      step={step}
+      step="¼"
       value={typed}
       error={isInterval(typed) ? undefined : 'Enter 1 to 6 hours, in quarters of an hour'}
       toText={(value) => String(value / 60)}
