@@ -20,7 +20,11 @@ const SignInForm = ({ navigation, user, email }) => {
     navigation.navigate(route, { email: form.values.email, ...params });
 
   return (
-    <Screen title="Sign in" isFirst={!user}>
+    <Screen
+      title="Sign in"
+      isFirst={!user}
+      footer={<Button look="soft" title="New here? Sign up" onPress={go('SignUp')} />}
+    >
       <Brand />
       <Card>
         <EmailField readOnly={Boolean(user)} {...form.field('email')} />
@@ -37,7 +41,6 @@ const SignInForm = ({ navigation, user, email }) => {
         <Button title="Sign in" busy={form.busy} onPress={form.submit} />
         <Button look="plain" title="Forgot password?" onPress={go('ForgotPassword')} />
       </Card>
-      <Button look="plain" title="New here? Sign up" onPress={go('SignUp')} />
     </Screen>
   );
 };

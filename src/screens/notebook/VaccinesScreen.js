@@ -84,7 +84,13 @@ const VaccinesScreen = () => {
           onChange={handleChoose}
         />
         <Text variant="label">{"Your clinic's plan comes first."}</Text>
-        {schedule && <Source schedule={schedule} birthDate={birthDate} />}
+        {schedule ? (
+          <Source schedule={schedule} birthDate={birthDate} />
+        ) : (
+          <Text colour="muted">
+            Pick a schedule to see what is coming up, or add any vaccine below.
+          </Text>
+        )}
       </Card>
       <LongList title="Coming up" items={comingUp} toRow={toDoseRow} />
       <RecordList title="Given" records={newestFirst(ofSorts(records, 'vaccine'))} />
