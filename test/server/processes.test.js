@@ -148,6 +148,12 @@ test('a server whose database connections are cut recovers by itself', async (t)
   await assertHears(socket, family);
 });
 
+test('SIGINT followed by SIGTERM exits with code 0', async (t) => {
+  const [server] = (await startCluster(t, 1)).servers;
+  process.kill(server.pid, 'SIGINT');
+  assert.equal(await server.stop('SIGTERM'), 0);
+});
+
 test('live events resume after each of several connection losses', async (t) => {
   const { servers, database } = await startCluster(t, 2);
   const family = await servers[0].api.createFamily();
