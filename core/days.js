@@ -13,7 +13,7 @@ export const startOfDate = (date) => parseISO(date).getTime();
 
 export const shiftDate = (date, days) => dateOf(addDays(parseISO(date), days));
 
-export const shiftMonths = (date, months) => dateOf(addMonths(parseISO(date), months));
+const shiftMonths = (date, months) => dateOf(addMonths(parseISO(date), months));
 
 // toMs parses a date as midnight UTC, where every day has 24 hours.
 export const daysBetween = (earlier, later) => (toMs(later) - toMs(earlier)) / DAY;

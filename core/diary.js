@@ -13,7 +13,7 @@ export const otherVersionsOf = (day) => day?.otherVersions ?? [];
 export const replacing = (day, keys) =>
   [...new Set([...(day?.replaces ?? []), ...keys])].slice(-DIARY_LIMITS.replaced);
 
-export const asVersion = ({ text, photoIds, importId, updatedBy, updatedAt, fieldStamps }) => ({
+const asVersion = ({ text, photoIds, importId, updatedBy, updatedAt, fieldStamps }) => ({
   text,
   photoIds,
   importId: importId ?? null,

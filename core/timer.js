@@ -3,7 +3,7 @@ import { LONGEST_ENTRY_MS } from './spans.js';
 import { HOUR, SECOND, toInstant, toMs } from './time.js';
 
 export const SHORTEST_NURSING_SEC = 10;
-export const FORGOTTEN_AFTER_MS = 3 * HOUR;
+const FORGOTTEN_AFTER_MS = 3 * HOUR;
 
 export const otherSide = (side) => (side === 'left' ? 'right' : 'left');
 

@@ -1,10 +1,10 @@
 // Values are stored in ml, cm, kg and °C, and converted only to be shown or typed.
 import { round } from './numbers.js';
 
-export const ML_PER_OZ = 29.57;
-export const CM_PER_IN = 2.54;
-export const KG_PER_LB = 0.45359237;
-export const OZ_PER_LB = 16;
+const ML_PER_OZ = 29.57;
+const CM_PER_IN = 2.54;
+const KG_PER_LB = 0.45359237;
+const OZ_PER_LB = 16;
 
 /** `storedDecimals` is enough for a value typed in either unit to read back as it was typed. */
 export const QUANTITIES = {

@@ -3,7 +3,7 @@ import { toMs } from '../time.js';
 import { ofSorts } from './sorts.js';
 
 /** An appointment stays ahead to the end of its day, so its questions are at hand in the room. */
-export const isAhead = (appointment, today) => dateOf(appointment.at) >= today;
+const isAhead = (appointment, today) => dateOf(appointment.at) >= today;
 
 /** Soonest first. */
 export const upcomingAppointments = (records, today) =>

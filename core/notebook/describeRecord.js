@@ -14,7 +14,7 @@ const weeks = ({ sort, week }) =>
   [plural(week, 'week'), fieldOf(sort, 'week').suffix].join(' ').trim();
 
 /** The day that a record is about, or null if it names none. */
-export const dateOfRecord = (record) => (record.at ? dateOf(record.at) : (record.date ?? null));
+const dateOfRecord = (record) => (record.at ? dateOf(record.at) : (record.date ?? null));
 
 export const newestFirst = (records) => {
   const keyOf = (record) =>

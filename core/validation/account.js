@@ -14,7 +14,7 @@ export const email = z
   .max(254, ENTER_EMAIL)
   .pipe(z.email(ENTER_EMAIL));
 
-export const password = shape.text(
+const password = shape.text(
   PASSWORD_LENGTH.max,
   z.string('Enter your password').min(1, 'Enter your password'),
 );

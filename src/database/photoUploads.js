@@ -1,5 +1,5 @@
 /** A first try and three more. */
-export const MOST_FAILURES = 4;
+const MOST_FAILURES = 4;
 
 const change = async (tx, sql, params) => {
   await tx.run(sql, params);
