@@ -3,9 +3,22 @@ import { describeEntry } from './describeEntry.js';
 import { formatAgo, formatDuration } from './format.js';
 import { nextFeedAt } from './reminders.js';
 import { isOverlong } from './spans.js';
-import { DAY, MINUTE, toMs } from './time.js';
+import { DAY, HOUR, MINUTE, toMs } from './time.js';
 
 const UNKNOWN = '–';
+
+// Tolerances for imprecise times: against an earlier sleep's end, and a duplicate's start.
+const END_TOLERANCE_MS = 15 * MINUTE;
+const START_TOLERANCE_MS = HOUR;
+
+/** Returns the `openSleeps` that are still in progress: no later waking or sleep supersedes them. */
+export const findCurrentSleeps = ({ openSleeps, lastSleep }, now) =>
+  openSleeps.filter((sleep) => {
+    const start = toMs(sleep.startAt);
+    const hasLaterWaking = lastSleep && toMs(lastSleep.endAt) > start + END_TOLERANCE_MS;
+    const hasLaterSleep = toMs(openSleeps.at(-1).startAt) > start + START_TOLERANCE_MS;
+    return !hasLaterWaking && !hasLaterSleep && !isOverlong(sleep, now);
+  });
 
 const lastFeedFact = ({ lastFeed, format, now }) => {
   if (!lastFeed) return { label: 'Last feed', value: UNKNOWN };
@@ -29,7 +42,7 @@ const nextFeedFact = ({ lastFeed, intervalMin, format, now }) => {
 };
 
 const sleepFact = ({ lastSleep, openSleeps, now }) => {
-  const asleep = openSleeps.find((sleep) => !isOverlong(sleep, now));
+  const [asleep] = findCurrentSleeps({ openSleeps, lastSleep }, now);
   const lasted = now - toMs(asleep?.startAt ?? lastSleep?.endAt);
   return {
     label: asleep ? 'Asleep' : 'Awake',

@@ -1,5 +1,5 @@
 // `doses` are a baby's medicine entries, newest first, without the one that is being written.
-import { MINUTE, toMs } from './time.js';
+import { DAY, MINUTE, toMs } from './time.js';
 
 const simplify = (name) => (name ?? '').normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
 
@@ -27,6 +27,22 @@ export const byMedicine = ([first, ...rest]) => {
   if (!first) return [];
   const same = dosesOf(first, rest);
   return [[first, ...same], ...byMedicine(rest.filter((dose) => !same.includes(dose)))];
+};
+
+/** Returns the code of the first of `searchResults` that `typedName` names exactly, or null. */
+export const findMedicineCode = (typedName, searchResults) =>
+  searchResults.find(({ name, code }) =>
+    isSameMedicine({ medicineName: typedName }, { medicineName: name, medicineCode: code }),
+  )?.code ?? null;
+
+/**
+ * Returns the newest of `doses` within 24 hours of `entry` that does not match its medicine. It may
+ * be the same medicine under another name, or under none.
+ */
+export const findRecentOtherDose = (entry, doses) => {
+  const matchingDoses = dosesOf(entry, doses);
+  const isRecent = ({ startAt }) => Math.abs(toMs(entry.startAt) - toMs(startAt)) < DAY;
+  return doses.find((dose) => isRecent(dose) && !matchingDoses.includes(dose));
 };
 
 const lastSet = (field, doses) => doses.find((dose) => dose[field])?.[field] ?? null;

@@ -10,10 +10,14 @@ const LONGEST_LIKELY_MS = 16 * HOUR;
 
 const takesAmount = (type) => RECORD_TYPES[type].fields.includes('amountMl');
 
+/** Returns a form's initial `endAt` for an entry that ended at an unknown time before `now`. */
+export const estimateEnd = ({ startAt }, now) => toInstant(Math.min(toMs(startAt) + HOUR, now));
+
 /** The end that a form first offers: now, unless the start is too long ago for that to be meant. */
 export const firstEnd = ({ startAt }, now) => {
   const start = toMs(startAt);
-  return toInstant(now - start > LONGEST_LIKELY_MS ? start + HOUR : Math.max(start, now));
+  if (now - start > LONGEST_LIKELY_MS) return estimateEnd({ startAt }, now);
+  return toInstant(Math.max(start, now));
 };
 
 /** What Quick Entry opens with on `date`. `last` is the latest entry of the same type. */

@@ -11,7 +11,7 @@ const isWithin = (hours, moment, now) =>
 /** The day stays, unless the time is just the other side of the last midnight. */
 export const startForPick = (picked, { current, now }) => {
   const [before, same, after] = [-1, 0, 1].map((days) => onDayOf(current, days, picked));
-  if (isWithin(12, before, now)) return before;
+  if (isWithin(18, before, now)) return before;
   return isWithin(3, current, now) && isWithin(3, after, now) ? after : same;
 };
 

@@ -17,11 +17,18 @@ export const pauseTimer = (timer, now) => {
   return { ...timer, runningSince: null, accumulatedMs: { ...accumulatedMs, [side]: total } };
 };
 
-/** Starts, resumes or switches. The entry has its id from the start, so it is made only once. */
-export const runSide = (timer, side, { now, entryId }) => ({
+/**
+ * Starts, resumes or switches to `side`. A new timer takes its initial values from the entry fields
+ * in `draft`, and fixes `entryId`, which makes Finish idempotent.
+ */
+export const runSide = (timer, side, { now, entryId, draft = {} }) => ({
   entryId,
-  startAt: toInstant(now),
-  accumulatedMs: { left: 0, right: 0 },
+  startAt: draft.startAt ?? toInstant(now),
+  note: draft.note ?? null,
+  accumulatedMs: {
+    left: (draft.sideLeftSec ?? 0) * SECOND,
+    right: (draft.sideRightSec ?? 0) * SECOND,
+  },
   askAt: now + FORGOTTEN_AFTER_MS,
   ...pauseTimer(timer, now),
   side,
@@ -50,6 +57,7 @@ export const timedEntry = (timer, now) => {
     sideLeftSec: capped(left),
     sideRightSec: capped(right),
     lastSide: timer.side,
+    note: timer.note,
   };
 };
 

@@ -6,6 +6,9 @@ const CM_PER_IN = 2.54;
 const KG_PER_LB = 0.45359237;
 const OZ_PER_LB = 16;
 
+// Covers the storage rounding error that accumulates in the total of a dozen bottles.
+const QUARTER_TOLERANCE = 0.021;
+
 /** `storedDecimals` is enough for a value typed in either unit to read back as it was typed. */
 export const QUANTITIES = {
   volume: {
@@ -65,7 +68,9 @@ export const toShown = (quantity, stored, units) => {
   const { decimals, quarters } = unitOf(quantity, units);
   const exact = convert(quantity, stored, units);
   const quarter = Math.round(exact * 4) / 4;
-  return quarters && Math.abs(exact - quarter) < 0.005 ? quarter : round(exact, decimals);
+  return quarters && Math.abs(exact - quarter) < QUARTER_TOLERANCE
+    ? quarter
+    : round(exact, decimals);
 };
 
 export const toShownText = (quantity, stored, units) => {

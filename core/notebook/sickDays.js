@@ -1,4 +1,4 @@
-import { byMedicine } from '../medicines.js';
+import { byMedicine, nearestDose } from '../medicines.js';
 import { FEED_TYPES } from '../recordTypes.js';
 import { lastDays, startsIn } from '../spans.js';
 import { DAY, toMs } from '../time.js';
@@ -31,6 +31,7 @@ const periodOf = (entries, daysBack, now) => {
   const within = entries.filter((entry) => startsIn(entry, range));
   return {
     ...totalsIn(within, range, now),
+    entryCount: within.length,
     vomits: ofTypes(within, 'vomit').length,
     highestC: hottest(within)?.tempC ?? null,
   };
@@ -40,7 +41,8 @@ const periodOf = (entries, daysBack, now) => {
 const medicinesOf = (entries, now) => {
   return byMedicine(ofTypes(entries, 'medicine')).map((same) => {
     const inLastDay = same.filter(({ startAt }) => toMs(startAt) >= now - DAY).length;
-    return { last: same[0], inLastDay };
+    const [last, ...earlierDoses] = same;
+    return { last, inLastDay, previous: nearestDose(last, earlierDoses) };
   });
 };
 

@@ -59,7 +59,7 @@ const averagesSection = (days, { units }) => ({
   title: 'Daily averages',
   head: ['What', 'A day', 'Days counted'],
   rows: AVERAGED.map((name) => [FIGURES[name], dailyAverage(FIGURES[name], days)])
-    .filter(([, { dayCount }]) => dayCount > 0)
+    .filter(([, { value }]) => value > 0)
     .map(([figure, { value, dayCount }]) => [
       figure.label,
       formatFigure(figure, value, units),
@@ -131,8 +131,8 @@ const illnessSections = (days, format) => {
 
 /** Takes `{ baby, period, entries, growth, notebook, privatePages, format, now }`. */
 export const summarySections = (log) => {
-  const { period, entries, notebook, privatePages, format, now } = log;
-  const days = summariseDays(entries, period, now);
+  const { baby, period, entries, notebook, privatePages, format, now } = log;
+  const days = summariseDays(entries, { ...period, birthDate: baby.birthDate }, now);
   return [
     childSection(log),
     recordSection('Allergies and conditions', ofSorts(notebook, 'allergy', 'condition'), format),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dateOf } from '../days.js';
 import { CHOICES, MEASURES } from '../entryFields.js';
 import { RECORD_TYPES, TYPE_KEYS } from '../recordTypes.js';
 import { LONGEST_ENTRY_MS } from '../spans.js';
@@ -48,7 +49,13 @@ const hasItsValue = (entry) => {
   );
 };
 
-/** Takes the context `{ now }`. */
+const checkMeasuredAfterBirth = ({ type, startAt }, { birthDate }) =>
+  birthDate &&
+  RECORD_TYPES[type].requires &&
+  dateOf(startAt) < birthDate &&
+  problem('startAt', 'before_birth', 'The date cannot be before the birth');
+
+/** Takes the context `{ now }`, and optionally the baby's `birthDate`. */
 export const checkEntry = checker(
   z.object({
     ...shape.TRACKING,
@@ -61,6 +68,7 @@ export const checkEntry = checker(
     endsAfterStart,
     lastsAtMostADay,
     hasItsValue,
+    checkMeasuredAfterBirth,
     notAhead('startAt'),
     notAhead('endAt'),
     ...STAMP_RULES,

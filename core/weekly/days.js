@@ -27,9 +27,9 @@ const longestSleeps = (entries, now) => {
 /**
  * Each day of a period with its entries and totals. `entries` are in order of their start, and
  * include the sleeps that run into the period. Only a `full` day counts towards an average: one
- * that is over, and on which something was logged.
+ * that has ended, has an entry, and is not the optional `birthDate`.
  */
-export const summariseDays = (entries, { first, last }, now) => {
+export const summariseDays = (entries, { first, last, birthDate }, now) => {
   const longest = longestSleeps(entries, now);
   let [from, to] = [0, 0];
 
@@ -46,7 +46,7 @@ export const summariseDays = (entries, { first, last }, now) => {
       entries: own,
       totals: totalsIn(own, range, now),
       longestSleepMs: longest.get(date) ?? null,
-      full: range.to <= now && own.some((entry) => startsIn(entry, range)),
+      full: range.to <= now && date !== birthDate && own.some((entry) => startsIn(entry, range)),
     };
   });
 };

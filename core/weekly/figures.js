@@ -1,6 +1,6 @@
 import { inHours, inMinutes } from '../format.js';
 import { round } from '../numbers.js';
-import { RECORD_TYPES } from '../recordTypes.js';
+import { FEED_TYPES, RECORD_TYPES } from '../recordTypes.js';
 import { toShown, toShownText, unitOf } from '../units.js';
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -18,6 +18,7 @@ const VOLUME = measuredIn('volume');
 const DEGREES = measuredIn('temperature');
 
 const isFood = ({ type }) => RECORD_TYPES[type].lane === 'food';
+const isFeed = ({ type }) => FEED_TYPES.includes(type);
 const isSleep = ({ type }) => type === 'sleep';
 const isNappy = ({ type }) => type === 'pee' || type === 'poop';
 
@@ -34,11 +35,11 @@ const temperature = (combine) => (day) => {
 /** What is counted each day. `on` gives a day's value in stored units, or null if it is unknown. */
 // prettier-ignore
 export const FIGURES = {
-  feeds: { label: 'Feeds', on: total('feeds', isFood), ...COUNT },
-  nursing: { label: 'Nursing', colour: 'accent', on: total('nursingSec', isFood), ...MINUTES },
-  milk: { label: 'Milk', colour: 'milk', on: total('milkMl', isFood), ...VOLUME },
-  formula: { label: 'Formula', colour: 'milk', on: total('formulaMl', isFood), ...VOLUME },
-  pumpedMilk: { label: 'Pumped milk', colour: 'milk', hollow: true, on: total('pumpedMilkMl', isFood), ...VOLUME },
+  feeds: { label: 'Feeds', on: total('feeds', isFeed), ...COUNT },
+  nursing: { label: 'Nursing', colour: 'accent', on: total('nursingSec', isFeed), ...MINUTES },
+  milk: { label: 'Milk', colour: 'milk', on: total('milkMl', isFeed), ...VOLUME },
+  formula: { label: 'Formula', colour: 'milk', on: total('formulaMl', isFeed), ...VOLUME },
+  pumpedMilk: { label: 'Pumped milk', colour: 'milk', hollow: true, on: total('pumpedMilkMl', isFeed), ...VOLUME },
   meals: { label: 'Meals', on: total('meals', isFood), ...COUNT },
   babyFood: { label: 'Baby food', colour: 'care', on: total('babyFood', isFood), ...COUNT },
   snacks: { label: 'Snacks', colour: 'care', hollow: true, on: total('snacks', isFood), ...COUNT },

@@ -1,5 +1,6 @@
 import { RADIUS, SPACE } from '../constants/tokens.js';
 import { makeStyles, useColours } from '../context/ThemeContext.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { explain } from '../utils/explain.js';
 import Icon from './Icon.js';
 import { Column, Line, layout } from './Layout.js';
@@ -15,6 +16,7 @@ const TONES = {
 const Notice = ({ text, tone = 'plain', icon = TONES[tone].icon, children }) => {
   const { colour } = TONES[tone];
   const isPlain = tone === 'plain';
+  useAnnouncement(!isPlain && text);
   const borderColor = useColours()[isPlain ? 'inset' : colour];
   return (
     <Column gap="s" style={[useStyles().notice, { borderColor }]}>

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS, SHADOW, SPACE, TARGET } from '../constants/tokens.js';
 import { makeStyles } from '../context/ThemeContext.js';
 import { useAttempt } from '../hooks/useAction.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { saveRecords } from '../store/records.js';
 import { showToast } from '../store/view.js';
 import Button from './Button.js';
@@ -18,9 +18,9 @@ const Toast = () => {
   const isFocused = useIsFocused();
   const toast = useSelector((state) => (isFocused ? state.view.toast : null));
 
+  useAnnouncement(toast?.text);
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(() => dispatch(showToast(null)), toast.until - Date.now());
     return () => clearTimeout(timer);
   }, [dispatch, toast]);

@@ -2,6 +2,7 @@
 import { FEED_TYPES } from '@cradlenote/core/recordTypes.js';
 import { LONGEST_ENTRY_MS, isOpenSleep } from '@cradlenote/core/spans.js';
 import { toInstant } from '@cradlenote/core/time.js';
+import { readState } from './deviceState.js';
 import { parseRecord, selectRecords } from './records.js';
 
 const OF_BABY = 'WHERE babyId = ?1 AND deleted = 0';
@@ -36,16 +37,26 @@ const GLANCE_SQL = [
    ${OF_BABY} AND type = 'sleep' AND data ->> 'endAt' IS NULL`,
 ].join(' UNION ');
 
+/** A feed on the nursing `timer` counts as the last feed, unless `loggedFeed` started later. */
+const selectLastFeed = (loggedFeed, timer) =>
+  !timer || loggedFeed?.startAt > timer.startAt
+    ? loggedFeed
+    : { type: 'nursing', startAt: timer.startAt, lastSide: timer.side };
+
 /** How things stand. `latest` holds the last entry of each kind of feed and nappy, by type. */
 export const readGlance = async (db, { babyId }) => {
-  const entries = (await db.all(GLANCE_SQL, [babyId]))
+  const [rows, timer] = await Promise.all([
+    db.all(GLANCE_SQL, [babyId]),
+    readState(db, { babyId, key: 'timer' }),
+  ]);
+  const entries = rows
     .map(({ data }) => parseRecord('entry', data))
     .sort((a, b) => a.startAt.localeCompare(b.startAt) || a.type.localeCompare(b.type));
   const lastOf = (types) => entries.filter(({ type }) => types.includes(type)).pop() ?? null;
   const ended = entries.filter(({ type, endAt }) => type === 'sleep' && endAt);
   return {
     latest: Object.fromEntries(entries.map((entry) => [entry.type, entry])),
-    lastFeed: lastOf(FEED_TYPES),
+    lastFeed: selectLastFeed(lastOf(FEED_TYPES), timer),
     lastNappy: lastOf(['pee', 'poop']),
     lastSleep: ended.sort((a, b) => a.endAt.localeCompare(b.endAt)).pop() ?? null,
     openSleeps: entries.filter(isOpenSleep),

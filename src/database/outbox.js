@@ -49,12 +49,12 @@ export const readItem = async (db, { kind, id }) => {
   return row ? { base: JSON.parse(row.base), restored: row.restored } : null;
 };
 
+/** Stores `base` as the server's version, unless a newer one is stored: events can arrive late. */
 export const setBase = (tx, kind, base) =>
-  tx.run('UPDATE outbox SET base = ? WHERE id = ? AND kind = ?', [
-    JSON.stringify(base),
-    base.id,
-    kind,
-  ]);
+  tx.run(
+    "UPDATE outbox SET base = ? WHERE id = ? AND kind = ? AND coalesce(base ->> 'updatedAt', '') <= ?",
+    [JSON.stringify(base), base.id, kind, base.updatedAt],
+  );
 
 export const dequeue = async (tx, kind, ids) => {
   if (ids.length === 0) return;

@@ -15,6 +15,14 @@ export const eachEntryPage = async (db, babyId, onPage) => {
   for (; page.length > 0; page = await pageAfter(page.at(-1))) await onPage(page);
 };
 
+/** Returns the fields that identify an event, for every live entry of `babyId`. */
+export const readEntryIdentities = (db, babyId) =>
+  db.all(
+    `SELECT id, type, startAt, data ->> 'medicineName' AS medicineName, data ->> 'note' AS note
+     FROM entries WHERE babyId = ? AND deleted = 0`,
+    [babyId],
+  );
+
 export const readImportedIds = async (db, kind, importId) => {
   const sql = `SELECT id FROM ${TABLES[kind].table} WHERE deleted = 0 AND data ->> 'importId' = ?`;
   return (await db.all(sql, [importId])).map(({ id }) => id);

@@ -1,6 +1,6 @@
 import { describeEntry } from '@cradlenote/core/describeEntry.js';
+import { findCurrentSleeps } from '@cradlenote/core/glance.js';
 import { instantEntry } from '@cradlenote/core/newEntry.js';
-import { isOverlong } from '@cradlenote/core/spans.js';
 import { toInstant, toMs } from '@cradlenote/core/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
@@ -14,7 +14,7 @@ import { useAttempt } from './useAction.js';
 import { useFormat } from './useFormat.js';
 
 /** What one touch logs, without the sheet and with an Undo. */
-export const useInstantLog = ({ latest, openSleeps }) => {
+export const useInstantLog = (glance) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const attempt = useAttempt();
@@ -31,13 +31,11 @@ export const useInstantLog = ({ latest, openSleeps }) => {
       dispatch(showToast({ text: `${baby.name}: ${text}`, undo }));
     });
 
-  const currentSleeps = () => openSleeps.filter((sleep) => !isOverlong(sleep, clock.now()));
-
   return {
     logNow: (type) => {
-      const entry = instantEntry({ type, last: latest[type], now: clock.now() });
+      const entry = instantEntry({ type, last: glance.latest[type], now: clock.now() });
       if (!entry) return navigation.navigate('Entry', { type });
-      if (type === 'sleep' && currentSleeps().length > 0) {
+      if (type === 'sleep' && findCurrentSleeps(glance, clock.now()).length > 0) {
         return dispatch(showToast({ text: `${baby.name} is already asleep` }));
       }
       const { title } = describeEntry(entry, format);
@@ -46,7 +44,7 @@ export const useInstantLog = ({ latest, openSleeps }) => {
 
     /** Both parents may have logged the same nap, so it ends each of them. */
     wakeUp: () => {
-      const ended = currentSleeps().map(({ id, startAt }) => ({
+      const ended = findCurrentSleeps(glance, clock.now()).map(({ id, startAt }) => ({
         id,
         endAt: toInstant(Math.max(clock.now(), toMs(startAt))),
       }));

@@ -12,6 +12,8 @@ import { useNow } from './useNow.js';
 export const useRecordForm = (kind, base, { context, firstChanges = {} } = {}) => {
   const { blank, check, together } = KINDS[kind];
   const [changes, setChanges] = useState(firstChanges);
+  // For each changed field, `base` as it was at that field's first change.
+  const [basesByField, setBasesByField] = useState({});
   const now = Math.max(useNow(), useServices().clock.now());
   const record = { ...blank, ...base, ...changes };
   const { fields } = check(
@@ -29,7 +31,14 @@ export const useRecordForm = (kind, base, { context, firstChanges = {} } = {}) =
     changed,
     isValid: !fields,
     patch: isNew ? record : Object.fromEntries(saved.map((field) => [field, record[field]])),
-    change: (more) => setChanges((last) => ({ ...last, ...more })),
+    change: (newValues) => {
+      const newBases = Object.fromEntries(Object.keys(newValues).map((field) => [field, base]));
+      setBasesByField((previous) => ({ ...newBases, ...previous }));
+      setChanges((previous) => ({ ...previous, ...newValues }));
+    },
+    /** Returns the value that another device saved to `field` while this form was editing it. */
+    getConflictingValue: (field) =>
+      changed.includes(field) && base[field] !== basesByField[field]?.[field] ? base[field] : null,
     /** A field that is still empty and untouched is not scolded. */
     errorOf: (field) =>
       field in changes || record[field] || fields?.[field]?.code === 'incomplete'
@@ -49,5 +58,6 @@ export const bind = (form, field) => ({
 export const bindText = (form, field) => ({
   value: form.record[field] ?? '',
   error: form.errorOf(field),
+  conflictingText: form.getConflictingValue(field),
   onChangeText: (text) => form.change({ [field]: text.trim() ? text : null }),
 });

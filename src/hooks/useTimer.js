@@ -21,7 +21,8 @@ export const useTimer = () => {
 
   return {
     timer: useLog('state', timerOf(babyId)),
-    run: (side) => change((timer, now) => runSide(timer, side, { now, entryId: newId() })),
+    run: (side, draft) =>
+      change((timer, now) => runSide(timer, side, { now, draft, entryId: newId() })),
     pause: () => change(pauseTimer),
     keep: () => change(keepTiming),
     discard: () => change(() => null),

@@ -7,6 +7,7 @@ import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import TodayScreen from '../screens/today/TodayScreen.js';
 import Guard from './Guard.js';
 import Tabs from './Tabs.js';
+import { useTimeZoneReload } from './useTimeZoneReload.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -24,16 +25,19 @@ const TabFrame = ({ name, children }) => {
   return (isShown || name === 'Today') && <Guard needs="baby">{children}</Guard>;
 };
 
-const TabNavigator = () => (
-  <Tab.Navigator
-    tabBar={(props) => <Tabs {...props} />}
-    screenLayout={({ route, children }) => <TabFrame name={route.name}>{children}</TabFrame>}
-    screenOptions={{ headerShown: false }}
-  >
-    {Object.entries(TABS).map(([name, { icon, getComponent }]) => (
-      <Tab.Screen key={name} name={name} getComponent={getComponent} options={{ icon }} />
-    ))}
-  </Tab.Navigator>
-);
+const TabNavigator = () => {
+  useTimeZoneReload();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <Tabs {...props} />}
+      screenLayout={({ route, children }) => <TabFrame name={route.name}>{children}</TabFrame>}
+      screenOptions={{ headerShown: false }}
+    >
+      {Object.entries(TABS).map(([name, { icon, getComponent }]) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} options={{ icon }} />
+      ))}
+    </Tab.Navigator>
+  );
+};
 
 export default TabNavigator;

@@ -25,6 +25,12 @@ export const useLinks = (navigation) => {
 
   useEffect(() => {
     if (!link || link === followed.current || !navigation || !babies) return;
+    const isAtRoot = () => navigation.getRootState().routes.length === 1;
+    if (!isAtRoot()) {
+      // A form with unsaved changes can block this pop. The link is retried once it has closed.
+      navigation.dispatch(StackActions.popToTop());
+      return navigation.addListener('state', () => isAtRoot() && setLink({ ...link }));
+    }
     const { babyId = shownId, tab, type } = link;
     if (babyId !== shownId && babies.some(({ id }) => id === babyId)) {
       dispatch(changeSettings({ babyId }));

@@ -1,17 +1,12 @@
 import { ofSorts } from '@cradlenote/core/notebook/sorts.js';
 import { appointmentReminder, feedReminder } from '@cradlenote/core/reminders.js';
 import { readBabies } from '../database/babyQueries.js';
-import { readState } from '../database/deviceState.js';
 import { readGlance } from '../database/entryQueries.js';
 import { readNotebook } from '../database/notebookQueries.js';
 
 const readFeedReminders = async ({ db, baby, settings, format }) => {
   if (!settings.reminderOn) return [];
-  const { lastFeed: logged } = await readGlance(db, { babyId: baby.id });
-  // A feed that is being timed counts already, or the reminder would sound in the middle of it.
-  const timer = await readState(db, { babyId: baby.id, key: 'timer' });
-  const isTimedLast = timer && !(logged?.startAt > timer.startAt);
-  const lastFeed = isTimedLast ? { type: 'nursing', startAt: timer.startAt } : logged;
+  const { lastFeed } = await readGlance(db, { babyId: baby.id });
   const intervalMin = settings.reminderIntervalMin;
   return lastFeed ? [feedReminder({ baby, lastFeed, intervalMin, format })] : [];
 };

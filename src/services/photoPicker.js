@@ -17,8 +17,19 @@ const LAUNCHERS = {
 
 const urisOf = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
 
-/** Opens the `camera` or the `gallery`. Some Android galleries give more than `most`. */
-export const pickPhotos = async (source, most) => urisOf(await LAUNCHERS[source](most));
+/**
+ * Opens `source`, "camera" or "gallery", and returns the picked URIs, or null if permission is
+ * denied. Some Android galleries return more than `maxCount`.
+ */
+export const pickPhotos = async (source, maxCount) => {
+  try {
+    return urisOf(await LAUNCHERS[source](maxCount));
+  } catch (error) {
+    // Before Android 10, the camera launcher also requests the storage permission.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return null;
+    throw error;
+  }
+};
 
 /** What was picked while Android had closed the app to make room for the camera. */
 export const interruptedPhotos = async () => urisOf(await getPendingResultAsync());

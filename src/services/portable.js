@@ -24,6 +24,7 @@ export const createPortableServices = () => {
     },
     locale: {
       region: () => getLocales()[0].regionCode,
+      launchTimeZone: getCalendars()[0].timeZone,
       timeZone: () => getCalendars()[0].timeZone,
       hour12: () => getCalendars()[0].uses24hourClock === false,
     },

@@ -5,7 +5,7 @@ import { log } from './log.js';
 import { outbox, statusChanged } from './outbox.js';
 import { openApp, session, userChanged } from './session.js';
 import { changeSettings, settings } from './settings.js';
-import { view } from './view.js';
+import { resetDateOnResume, view } from './view.js';
 
 /** Redux holds what is on screen. The logbook holds the rest, and thunks are handed it. */
 export const createStore = ({ services, logbook }) => {
@@ -37,6 +37,7 @@ export const createStore = ({ services, logbook }) => {
     if (isAnother) store.dispatch(log.util.resetApiState());
     if (user) logbook.account.start();
   });
+  store.dispatch(resetDateOnResume());
   store.dispatch(openApp());
   return store;
 };

@@ -1,8 +1,9 @@
-import { SECOND } from '@cradlenote/core/time.js';
+import { MINUTE, SECOND } from '@cradlenote/core/time.js';
 import { createSlice } from '@reduxjs/toolkit';
 import { userChanged } from './session.js';
 
 const TOAST_MS = 7 * SECOND;
+const DATE_RESET_TIMEOUT_MS = 5 * MINUTE;
 
 /** A `date` of null follows today. A `toast` has a `text`, and perhaps entry patches to `undo` it. */
 const initialState = { date: null, toast: null };
@@ -23,3 +24,18 @@ const slice = createSlice({
 
 export const view = slice.reducer;
 export const { showDate, showToast } = slice.actions;
+
+/** Returns to today after DATE_RESET_TIMEOUT_MS in the background, so no entry is backdated. */
+export const resetDateOnResume =
+  () =>
+  (dispatch, getState, { services: { clock, foreground } }) => {
+    let suspendTime = Infinity;
+    foreground.subscribe((isActive) => {
+      if (!isActive) {
+        suspendTime = Math.min(suspendTime, clock.now());
+        return;
+      }
+      if (clock.now() - suspendTime > DATE_RESET_TIMEOUT_MS) dispatch(showDate(null));
+      suspendTime = Infinity;
+    });
+  };

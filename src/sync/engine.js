@@ -65,7 +65,9 @@ export const createEngine = (session) => {
   const onNetwork = (isConnected) => {
     if (isConnected) return catchUp();
     socket.close();
-    return setStatus({ connection: 'offline', behind: false });
+    setStatus({ connection: 'offline', behind: false });
+    // A sync in flight can still report "online". This one runs after it, and corrects the status.
+    return sync();
   };
 
   return {

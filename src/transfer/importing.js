@@ -7,6 +7,7 @@ import { readDiary } from '../database/diaryQueries.js';
 import { queuePhotos } from '../database/photoUploads.js';
 import { readRecord, readRecords } from '../database/records.js';
 import { readImportedIds } from '../database/transferQueries.js';
+import { omitDuplicateEntries } from './duplicates.js';
 import { inChunks } from './inChunks.js';
 import { readArchive } from './reading.js';
 
@@ -44,7 +45,10 @@ export const planImport = async (db, readings) => {
     }
     plan[kind] = { fresh, revived: [...revived.values()] };
   }
-  return plan;
+  const sourceIds = new Set(readings.flatMap(({ entries }) => entries.map(({ id }) => id)));
+  const fresh = await omitDuplicateEntries(db, plan.entry.fresh, sourceIds);
+  const duplicateCount = plan.entry.fresh.length - fresh.length;
+  return { ...plan, entry: { ...plan.entry, fresh, duplicateCount } };
 };
 
 export const countPlanned = (plan) =>

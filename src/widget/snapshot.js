@@ -3,6 +3,7 @@
 import { dateOf } from '@cradlenote/core/days.js';
 import { describeEntry } from '@cradlenote/core/describeEntry.js';
 import { formatDay, formatDuration } from '@cradlenote/core/format.js';
+import { findCurrentSleeps } from '@cradlenote/core/glance.js';
 import { quickEntryLink, todayLink } from '@cradlenote/core/links.js';
 import { RECORD_TYPES } from '@cradlenote/core/recordTypes.js';
 import { nextFeedAt } from '@cradlenote/core/reminders.js';
@@ -31,7 +32,8 @@ const feedFact = ({ lastFeed, format, now }) => {
   return { ...fact, ...elapsed(lastFeed.startAt, now), caption };
 };
 
-const sleepFact = ({ lastSleep, openSleeps: [openSleep], format, now }) => {
+const sleepFact = ({ lastSleep, openSleeps, format, now }) => {
+  const [openSleep] = findCurrentSleeps({ openSleeps, lastSleep }, now);
   const fact = { label: 'Since sleep', colour: 'sleep' };
   if (openSleep) {
     const caption = `from ${format.time(openSleep.startAt)}`;

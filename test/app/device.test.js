@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { Linking, NativeModules, Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
@@ -64,6 +65,13 @@ describe('files', () => {
 
   test('readPart returns the requested byte range', async () => {
     expect([...(await files.readPart(await files.uri(PHOTO_PATH), 1, 2))]).toEqual([2, 3]);
+  });
+
+  test("removeTemporary deletes the image picker's copies", async () => {
+    const pickedFile = new File(Paths.cache, 'ImagePicker', 'original.jpg');
+    pickedFile.create({ intermediates: true });
+    await files.removeTemporary();
+    expect(pickedFile.exists).toBe(false);
   });
 
   test('a temporary file appends each write', async () => {

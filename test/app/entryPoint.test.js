@@ -10,7 +10,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { defineTask } from 'expo-task-manager';
-import { AppRegistry, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, AppRegistry, Platform } from 'react-native';
 import appConfig from '../../app.json';
 import { expoModuleMocks, nativeState, preferences } from './nativeMocks.js';
 import { setServerResponses } from './serverMock.js';
@@ -158,7 +158,8 @@ if (Platform.OS === 'ios') {
 }
 
 test('a widget link opens Quick Entry on a cold start', async () => {
-  Linking.getInitialURL.mockResolvedValueOnce(`cradlenote://log/sleep?babyId=${baby.id}`);
+  const { getLinkingURL } = expoModuleMocks.ExpoLinking;
+  getLinkingURL.mockReturnValueOnce(`cradlenote://log/sleep?babyId=${baby.id}`);
   render(<RootComponent />);
   expect(await findByRole('heading', 'Sleep')).toBeOnTheScreen();
 });
@@ -177,6 +178,28 @@ test.each(['Graphs', 'Notebook', 'Diary', 'Settings'])('the %s tab renders', asy
   render(<RootComponent />);
   fireEvent.press(await findByRole('tab', tabName));
   expect(await findByRole('heading', tabName)).toBeOnTheScreen();
+});
+
+test('a validation error is announced to screen readers', async () => {
+  render(<RootComponent />);
+  await pressButton('Log Temperature');
+  fireEvent.changeText(await screen.findByLabelText('Temperature in °C'), '45');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter 34.0 °C to 43.0 °C',
+  );
+});
+
+test('a time zone change reloads the app', async () => {
+  globalThis.expo.reloadAppAsync = jest.fn();
+  const { getCalendars } = expoModuleMocks.ExpoLocalization;
+  await getCalendars.withImplementation(
+    () => [{ timeZone: 'Asia/Tokyo' }],
+    async () => {
+      render(<RootComponent />);
+      await findByRole('button', 'Log Formula');
+    },
+  );
+  expect(globalThis.expo.reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
 test('sign-out clears the widget', async () => {

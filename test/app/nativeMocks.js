@@ -26,6 +26,8 @@ class IosWidgetMock {
 /** Members that override jest-expo's default mocks, by native module name. */
 export const expoModuleMocks = {
   ExpoWidgets: { Widget: IosWidgetMock },
+  ExpoLinking: { getLinkingURL: jest.fn(() => null) },
+  ExpoLocalization: { getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]) },
   ExpoBackgroundTask: { getStatusAsync: async () => 2, registerTaskAsync: jest.fn() },
   ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
   ExpoNotificationChannelGroupManager: {},

@@ -29,6 +29,39 @@ test('at 00:15, a sleep from 23:50 to 00:10 starts yesterday', async ({ phone })
   await expect(phone.entryRows).toHaveText(/23:50.*9 Jun.*Sleep, 20 min/);
 });
 
+test('at 07:30, a sleep from 19:00 to 06:30 starts yesterday', async ({ phone }) => {
+  await phone.setTime(toInstantToday('07:30'));
+  await logSleep(phone, { start: '19:00', end: '06:30' });
+  await expect(phone.entryRows).toContainText('Sleep, 11 h 30 min');
+});
+
+test('Quick Entry on a past day says which day it logs for', async ({ phone }) => {
+  await phone.pressButton('Previous day');
+  await phone.openQuickEntry('pee');
+  await expect(phone.sheet.getByRole('alert')).toHaveText('You are logging for yesterday.');
+});
+
+test('the app returns to today after an hour in the background', async ({ phone }) => {
+  const setVisibility = (visibilityState) =>
+    phone.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+
+  await phone.pressButton('Previous day');
+  await setVisibility('hidden');
+  await phone.setTime(toInstantToday('13:00'));
+  await setVisibility('visible');
+  await expect(getDateSwitcher(phone)).toHaveText('Today, Tue 10 Jun');
+});
+
+test('a weight dated before the birth is refused', async ({ phone }) => {
+  await phone.openQuickEntry('weight');
+  await phone.fillField('Weight in kg', '3');
+  await phone.pickValue('Time day', '2025-03-12');
+  await expect(phone.sheet.getByRole('alert')).toHaveText('The date cannot be before the birth');
+});
+
 test('at 00:02, stepping back 5 minutes gives 23:57 yesterday', async ({ phone }) => {
   await phone.setTime(toInstantToday('00:02'));
   await phone.openQuickEntry('formula');

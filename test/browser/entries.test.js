@@ -87,36 +87,21 @@ test('Edit Entry names the creator and the last editor', async ({ phone, partner
   await expect(phone.sheet).toContainText('Logged by Alex, edited by Sam');
 });
 
+test("an open form shows the partner's conflicting note", async ({ phone, partnerPhone }) => {
+  await logDefaultEntry(phone, 'bath');
+  await phone.entryRows.click();
+  await phone.fillField('Note', 'Hair washed');
+
+  await partnerPhone.entryRows.click();
+  await partnerPhone.fillField('Note', 'Rash on her back');
+  await partnerPhone.saveForm();
+  await expect(phone.sheet.getByRole('alert')).toContainText('Rash on her back');
+});
+
 test('closing the sheet asks before it discards a typed note', async ({ phone }) => {
   await phone.openQuickEntry('bath');
   await phone.fillField('Note', 'Hair washed');
   await phone.pressButton('Close');
   await phone.answerDialog('Keep editing');
   await expect(phone.getField('Note')).toHaveValue('Hair washed');
-});
-
-test('a medicine picked from the search is saved with its code', async ({ phone, family }) => {
-  await phone.openQuickEntry('medicine');
-  await phone.fillField('Name', 'parac');
-  await phone.sheet
-    .getByRole('button', { name: /^Paracetamol/ })
-    .first()
-    .click();
-  await phone.saveForm();
-
-  await expect
-    .poll(async () => (await family.owner.history(family.baby.id)).entries)
-    .toMatchObject([{ medicineCode: '161' }]);
-});
-
-test('a medicine typed offline is saved with a null code', async ({ phone, family }) => {
-  await phone.setOffline(true);
-  await phone.openQuickEntry('medicine');
-  await phone.fillField('Name', 'Pink syrup');
-  await phone.saveForm();
-  await phone.setOffline(false);
-
-  await expect
-    .poll(async () => (await family.owner.history(family.baby.id)).entries)
-    .toMatchObject([{ medicineName: 'Pink syrup', medicineCode: null }]);
 });

@@ -51,6 +51,20 @@ test('a reordered record type moves in the grid', async ({ phone }) => {
   await expect(phone.getButton(/^Log /).first()).toHaveAccessibleName('Log Rash');
 });
 
+test('a link to the other twin waits for an unsaved note', async ({ family, openPhone }) => {
+  const twin = await family.owner.createBaby({ name: 'Ivo' });
+  const phone = await openPhone(family.owner);
+  await phone.openQuickEntry('bath');
+  await phone.fillField('Note', 'Hair washed');
+  await phone.page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent('deep-link', { detail })),
+    quickEntryLink('pee', twin.id),
+  );
+  await phone.answerDialog('Keep editing');
+  await phone.pressButton('Save');
+  await expect(phone.page.getByRole('dialog', { name: 'Pee' })).toContainText('Ivo');
+});
+
 test('the widget type selects the buttons', async ({ phone }) => {
   await phone.openTab('Settings');
   await phone.selectOption('Nappies');

@@ -12,6 +12,23 @@ test('paused time is not counted', async ({ phone }) => {
   await expect(phone.getTotal('nursing')).toHaveText('5 min');
 });
 
+test('the timer keeps the time, minutes and note entered on the sheet', async ({ phone }) => {
+  await phone.openQuickEntry('nursing');
+  await phone.pressButton('Time 5 minutes earlier');
+  await phone.pressButton('Left up');
+  await phone.fillField('Note', 'Good latch');
+  await phone.pressButton('Start right timer');
+  await phone.setTime(toInstantToday('12:25'));
+  await phone.pressButton('Finish');
+  await expect(phone.entryRows).toHaveText(/11:55.*Nursing, 30 min.*Good latch/);
+});
+
+test('the next feed counts from a running timer', async ({ phone }) => {
+  await startTimer(phone, 'left');
+  await phone.pressButton('Back');
+  await expect(phone.page.getByTestId('glance')).toContainText('Next feed15:00');
+});
+
 test('a session under 10 seconds is discarded', async ({ phone }) => {
   await startTimer(phone, 'left');
   await phone.setTime(`${TODAY}T12:00:09Z`);

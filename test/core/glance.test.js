@@ -28,6 +28,16 @@ test('a feed past its interval is overdue', () => {
   assert.equal(listFactsAt('13:20')[1], 'Feed overdue: 20 min');
 });
 
+test('an open sleep is superseded by a later waking', () => {
+  const openSleeps = [{ startAt: toInstantAt('08:40') }];
+  assert.equal(listFactsAt('11:12', { openSleeps })[2], 'Awake: 1 h 27 min');
+});
+
+test('an open sleep is superseded by one that starts hours later', () => {
+  const openSleeps = [{ startAt: toInstantAt('10:40') }, { startAt: toInstantAt('14:00') }];
+  assert.equal(listFactsAt('14:30', { openSleeps })[2], 'Asleep: 30 min');
+});
+
 test('an open sleep gives the time asleep', () => {
   const openSleeps = [{ startAt: toInstantAt('10:40') }];
   assert.equal(listFactsAt('11:12', { openSleeps })[2], 'Asleep: 32 min');

@@ -66,7 +66,11 @@ describe('sick days', () => {
   });
 
   test("count each medicine's doses in the last 24 hours", () => {
-    assert.deepEqual(sickDays(entries, NOW).medicines, [{ last: entries[4], inLastDay: 1 }]);
+    const { medicines } = sickDays(entries, NOW);
+    assert.deepEqual(
+      medicines.map(({ last, inLastDay }) => [last, inLastDay]),
+      [[entries[4], 1]],
+    );
   });
 });
 

@@ -90,6 +90,17 @@ test('an average excludes today and days without records', () => {
   assert.deepEqual(dailyAverage(FIGURES.milk, days), { value: 350, dayCount: 2 });
 });
 
+test('an average excludes the day of birth', () => {
+  const entries = [buildBottle('2026-06-02T23:30', 10), buildBottle('2026-06-03T08:00', 200)];
+  const period = { ...periodEnding('2026-06-07', 7), birthDate: '2026-06-02' };
+  assert.equal(dailyAverage(FIGURES.milk, summariseDays(entries, period, FAR_FUTURE)).value, 200);
+});
+
+test('a day with only baby food does not count as zero feeds', () => {
+  const entries = [buildBottle('2026-06-02T08:00', 90), buildEntry('babyFood', '2026-06-03T08:00')];
+  assert.equal(dailyAverage(FIGURES.feeds, summariseWeek(entries, '2026-06-07')).value, 1);
+});
+
 test('a day with only wet nappies counts as zero poops', () => {
   const entries = [buildEntry('poop', '2026-06-02T08:00'), buildEntry('pee', '2026-06-03T08:00')];
   assert.equal(dailyAverage(FIGURES.poop, summariseWeek(entries, '2026-06-07')).value, 0.5);

@@ -54,6 +54,10 @@ test('5.5, 3.3 and 4.4 oz total 13.2 oz', () => {
   assert.equal(formatTotalInOunces([5.5, 3.3, 4.4].map(convertOunces)), '13.2 oz');
 });
 
+test('five bottles of 2.25 oz total 11.25 oz', () => {
+  assert.equal(formatTotalInOunces(Array(5).fill(convertOunces(2.25))), '11.25 oz');
+});
+
 test('eight bottles of 4 oz total 32 oz', () => {
   assert.equal(formatTotalInOunces(Array(8).fill(convertOunces(4))), '32 oz');
 });

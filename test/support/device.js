@@ -24,8 +24,9 @@ const connectionTo = (database, beforeStep) => {
       return rows;
     }),
     withTransactionAsync: async (task) => {
+      // Outside `try`: a killed app's failed BEGIN must not roll back the next launch's transaction.
+      await execAsync('BEGIN');
       try {
-        await execAsync('BEGIN');
         await task();
         await execAsync('COMMIT');
       } catch (error) {

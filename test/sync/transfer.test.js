@@ -89,6 +89,12 @@ test("an edit survives the partner's offline import of the same file", async (t)
   assert.deepEqual(await b.all('entry'), await a.all('entry'));
 });
 
+test('an import omits a feed that the family also logged in the app', async (t) => {
+  const { a, babyId } = await twoPhones(t, backend);
+  await a.save('entry', { babyId, type: 'formula', startAt: '2025-03-14T01:00:42.000Z' });
+  assert.equal((await importSource(a, babyId, buildCsvSource(3))).addedCount, 2);
+});
+
 test('undo removes an import from both phones', async (t) => {
   const { a, b, babyId, syncBoth } = await twoPhones(t, backend);
   const { importId } = await importSource(a, babyId, PIYOLOG_SOURCE);

@@ -15,17 +15,18 @@ import WeekCard from './WeekCard.js';
 const fortnightEnding = (date) => periodEnding(date, 2 * WEEK_DAYS);
 
 const WeeklyGraphs = () => {
+  const { id: babyId, birthDate } = useShownBaby();
   const now = useNow();
   const { date, today } = useShownDate();
   const [wanted, setWanted] = useState(date);
   const read = useSteadyLog('entries', {
-    babyId: useShownBaby().id,
+    babyId,
     ...dayRange(fortnightEnding(wanted).first, wanted),
   });
   if (!read) return null;
 
   const last = dateOf(read.asked.to - 1);
-  const days = summariseDays(read.value, fortnightEnding(last), now);
+  const days = summariseDays(read.value, { ...fortnightEnding(last), birthDate }, now);
   const handleStep = (weeks) => setWanted([shiftDate(wanted, weeks * WEEK_DAYS), today].sort()[0]);
 
   return (

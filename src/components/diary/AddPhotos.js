@@ -28,8 +28,9 @@ const AddPhotos = ({ room, onAdd }) => {
 
   const pickFrom = async (source) => {
     const isAllowed = await photoPermission.request(source);
-    setDenied(isAllowed ? null : SOURCES[source].what);
-    return isAllowed ? pickPhotos(source, room) : [];
+    const uris = isAllowed ? await pickPhotos(source, room) : null;
+    setDenied(uris ? null : SOURCES[source].what);
+    return uris ?? [];
   };
 
   const resume = useEffectEvent(() => run(interruptedPhotos));

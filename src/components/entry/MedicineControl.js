@@ -1,6 +1,6 @@
 import { formatDose } from '@cradlenote/core/describeEntry.js';
-import { changeMedicine, suggestMedicines } from '@cradlenote/core/medicines.js';
-import { useEffect, useState } from 'react';
+import { changeMedicine, findMedicineCode, suggestMedicines } from '@cradlenote/core/medicines.js';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -48,6 +48,15 @@ const MedicineControl = ({ field, form }) => {
     form.change(changeMedicine(form.record, medicine, doses));
     if (wasPicked) Keyboard.dismiss();
   };
+
+  // A name that is typed in full gets its code without a tap on the suggestion.
+  const matchedCode = form.record.medicineCode ? null : findMedicineCode(bound.value, found ?? []);
+  const applyCode = useEffectEvent((medicineCode) =>
+    form.change(changeMedicine(form.record, { medicineName: bound.value, medicineCode }, doses)),
+  );
+  useEffect(() => {
+    if (matchedCode) applyCode(matchedCode);
+  }, [matchedCode]);
 
   const lastGiven = (dose) =>
     [`Last at ${format.moment(dose.startAt, today)}`, formatDose(dose), nameOf(dose.createdBy)]

@@ -3,12 +3,13 @@ import { TextInput, View } from 'react-native';
 import { SPACE, TYPE } from '../../constants/tokens.js';
 import { useColours } from '../../context/ThemeContext.js';
 import IconButton from '../IconButton.js';
+import Notice from '../Notice.js';
 import Text from '../Text.js';
 import { useFieldStyles } from './fieldStyles.js';
 import Labelled from './Labelled.js';
 
 /** With `lines`, it takes several lines and is at least that many high. */
-const TextField = ({ label, error, unit, lines, grow, end, ...input }) => {
+const TextField = ({ label, error, unit, lines, grow, end, conflictingText, ...input }) => {
   const styles = useFieldStyles();
   const minHeight = lines * TYPE.body.lineHeight + 2 * SPACE.m + 2;
   return (
@@ -29,6 +30,12 @@ const TextField = ({ label, error, unit, lines, grow, end, ...input }) => {
         )}
         {end}
       </View>
+      {Boolean(conflictingText) && (
+        <Notice
+          tone="warning"
+          text={`Another phone just saved this, and Save will replace it:\n${conflictingText}`}
+        />
+      )}
     </Labelled>
   );
 };

@@ -19,6 +19,12 @@ export const useFieldStyles = makeStyles((colours) => ({
     borderRadius: RADIUS.control,
   },
   input: { fontFamily: TYPE.body.fontFamily, fontSize: TYPE.body.fontSize, color: colours.text },
-  multiline: { paddingTop: SPACE.m, paddingBottom: SPACE.m, textAlignVertical: 'top' },
+  // Beyond maxHeight the input scrolls internally, which keeps the caret above the keyboard.
+  multiline: {
+    maxHeight: 180,
+    paddingTop: SPACE.m,
+    paddingBottom: SPACE.m,
+    textAlignVertical: 'top',
+  },
   unit: { paddingRight: SPACE.m },
 }));

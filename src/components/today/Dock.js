@@ -1,4 +1,4 @@
-import { isOverlong } from '@cradlenote/core/spans.js';
+import { findCurrentSleeps } from '@cradlenote/core/glance.js';
 import { RADIUS, SPACE } from '../../constants/tokens.js';
 import { makeStyles } from '../../context/ThemeContext.js';
 import { useInstantLog } from '../../hooks/useInstantLog.js';
@@ -12,11 +12,14 @@ import TimerStrip from './TimerStrip.js';
 const Dock = ({ glance, now }) => {
   const { timer } = useTimer();
   const { logNow, wakeUp } = useInstantLog(glance);
-  const sleep = glance.openSleeps.find((open) => !isOverlong(open, now)) ?? glance.openSleeps[0];
+  const [currentSleep] = findCurrentSleeps(glance, now);
+  const sleep = currentSleep ?? glance.openSleeps[0];
   return (
     <Column gap="s" style={useStyles().dock}>
       {timer && <TimerStrip timer={timer} />}
-      {sleep && <SleepStrip sleep={sleep} now={now} onWakeUp={wakeUp} />}
+      {sleep && (
+        <SleepStrip sleep={sleep} wasLeftOpen={!currentSleep} now={now} onWakeUp={wakeUp} />
+      )}
       <RecordGrid onLongPress={logNow} />
     </Column>
   );

@@ -1,6 +1,5 @@
 import { dateOf } from '@cradlenote/core/days.js';
-import { firstEnd } from '@cradlenote/core/newEntry.js';
-import { isOverlong } from '@cradlenote/core/spans.js';
+import { estimateEnd } from '@cradlenote/core/newEntry.js';
 import { useNavigation } from '@react-navigation/native';
 import { useShownBaby } from '../../context/ShownBabyContext.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -9,13 +8,12 @@ import IconDisc from '../IconDisc.js';
 import { Line, layout } from '../Layout.js';
 import Text from '../Text.js';
 
-const SleepStrip = ({ sleep, now, onWakeUp }) => {
+const SleepStrip = ({ sleep, wasLeftOpen, now, onWakeUp }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const { name } = useShownBaby();
-  const wasLeftOpen = isOverlong(sleep, now);
   const handleSetEnd = () =>
-    navigation.navigate('Entry', { id: sleep.id, changes: { endAt: firstEnd(sleep, now) } });
+    navigation.navigate('Entry', { id: sleep.id, changes: { endAt: estimateEnd(sleep, now) } });
 
   return (
     <Line>

@@ -1,6 +1,6 @@
 import { dateOf, dayRange } from '@cradlenote/core/days.js';
 import { describeEntry } from '@cradlenote/core/describeEntry.js';
-import { formatAgo, formatDayTitle, plural } from '@cradlenote/core/format.js';
+import { formatAgo, formatDayTitle, formatDuration, plural } from '@cradlenote/core/format.js';
 import { ILLNESS_TYPES, sickDays, sickDaysRange } from '@cradlenote/core/notebook/sickDays.js';
 import { RECORD_TYPES } from '@cradlenote/core/recordTypes.js';
 import { toMs } from '@cradlenote/core/time.js';
@@ -14,6 +14,7 @@ import LongList from '../../components/LongList.js';
 import Prompt from '../../components/Prompt.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
+import StaleDosesNotice from '../../components/sync/StaleDosesNotice.js';
 import Table from '../../components/Table.js';
 import Tag from '../../components/Tag.js';
 import Text from '../../components/Text.js';
@@ -27,16 +28,20 @@ const FILTERS = { all: 'With feeds and nappies', illness: 'Illness only' };
 
 const Overview = ({ lastTemperature, medicines, periods, now }) => {
   const format = useFormat();
-  const across = (name, toText) => [name, ...periods.map(toText)];
-  const toRow = (entry, more) => {
+  const buildTableRow = (name, formatCell) => [
+    name,
+    ...periods.map((period) => (period.entryCount > 0 ? formatCell(period) : '–')),
+  ];
+  const toRow = (entry, extraDetail, warning) => {
     const { icon, colour } = RECORD_TYPES[entry.type];
     const { title, value, fever } = describeEntry(entry, format);
     const detail = [
       format.moment(entry.startAt, dateOf(now)),
       formatAgo(now - toMs(entry.startAt)),
-      more,
+      extraDetail,
     ];
-    const end = fever && <Tag text="Fever" colour="health" />;
+    const tagText = fever ? 'Fever' : warning;
+    const end = tagText && <Tag text={tagText} colour="health" />;
     return (
       <Row
         key={entry.id}
@@ -54,8 +59,12 @@ const Overview = ({ lastTemperature, medicines, periods, now }) => {
       {(lastTemperature || medicines.length > 0) && (
         <Card list title="Latest">
           {lastTemperature && toRow(lastTemperature)}
-          {medicines.map(({ last, inLastDay }) =>
-            toRow(last, `${plural(inLastDay, 'dose')} in 24 h`),
+          {medicines.map(({ last, inLastDay, previous }) =>
+            toRow(
+              last,
+              `${plural(inLastDay, 'dose')} in 24 h`,
+              previous?.tooSoon && `${formatDuration(previous.apartMs)} apart`,
+            ),
           )}
         </Card>
       )}
@@ -63,14 +72,14 @@ const Overview = ({ lastTemperature, medicines, periods, now }) => {
         <Table
           head={['Hours ago', '0 to 24', '24 to 48', '48 to 72']}
           rows={[
-            across('Highest', ({ highestC }) =>
+            buildTableRow('Highest', ({ highestC }) =>
               highestC ? format.amount('temperature', highestC) : '–',
             ),
-            across('Feeds', ({ feeds }) => feeds),
-            across('Milk', ({ milkMl }) => format.amount('volume', milkMl)),
-            across('Wet nappies', ({ pee }) => pee),
-            across('Poop', ({ poop }) => poop),
-            across('Vomiting', ({ vomits }) => vomits),
+            buildTableRow('Feeds', ({ feeds }) => feeds),
+            buildTableRow('Milk', ({ milkMl }) => format.amount('volume', milkMl)),
+            buildTableRow('Wet nappies', ({ pee }) => pee),
+            buildTableRow('Poop', ({ poop }) => poop),
+            buildTableRow('Vomiting', ({ vomits }) => vomits),
           ]}
         />
       </Card>
@@ -124,6 +133,7 @@ const SickDaysScreen = () => {
       subtitle={`${baby.name}, the last 72 hours`}
       footer={<LogButtons types={['temperature', 'medicine']} />}
     >
+      <StaleDosesNotice />
       {illness && <Overview {...illness} />}
       {illness && <TimeLine {...illness} />}
     </Screen>

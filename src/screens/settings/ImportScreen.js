@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import Button from '../../components/Button.js';
-import { Failure } from '../../components/Notice.js';
+import Notice, { Failure } from '../../components/Notice.js';
 import Prompt from '../../components/Prompt.js';
 import Screen from '../../components/Screen.js';
 import PastImports from '../../components/transfer/PastImports.js';
@@ -80,6 +80,11 @@ const ImportScreen = ({ navigation }) => {
             timeZone={preview.target.timeZone}
             onChange={(timeZone) => reading.run(() => sources, timeZone)}
           />
+          {preview.plan.entry.duplicateCount > 0 && (
+            <Notice
+              text={`${plural(preview.plan.entry.duplicateCount, 'entry', 'entries')} left out: the log already has the same kind of event in the same minute.`}
+            />
+          )}
           {preview.outcomes.map((outcome, index) => (
             <SourcePreview key={index} {...outcome} onAnswer={handleAnswer} />
           ))}

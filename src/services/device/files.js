@@ -1,9 +1,17 @@
 // `path` is relative to the document directory, which the OS never evicts. `uri` is absolute.
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-const getDocumentFile = (path) => new File(Paths.document, path);
+const EXPORT_DIRECTORY = 'exports';
 
-const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+// Cache directories that hold user data. Expo's modules create all but the first.
+const TEMPORARY_DIRECTORIES = [
+  EXPORT_DIRECTORY,
+  'ImagePicker',
+  'ImageManipulator',
+  'DocumentPicker',
+];
+
+const getDocumentFile = (path) => new File(Paths.document, path);
 
 /** Writes to a temporary file and renames it, so that a killed process leaves no partial file. */
 const writeAtomically = async (path, writeContent) => {
@@ -19,7 +27,7 @@ const deleteIfExists = (fileOrDirectory) => {
 
 /** Creates an empty cache file named `name`, to be passed to the share sheet. */
 export const createExportFile = (name) => {
-  const file = new File(getExportDirectory(), name);
+  const file = new File(Paths.cache, EXPORT_DIRECTORY, name);
   file.create({ intermediates: true, overwrite: true });
   return file;
 };
@@ -64,5 +72,7 @@ export const files = {
     };
   },
 
-  removeTemporary: async () => deleteIfExists(getExportDirectory()),
+  removeTemporary: async () => {
+    for (const name of TEMPORARY_DIRECTORIES) deleteIfExists(new Directory(Paths.cache, name));
+  },
 };

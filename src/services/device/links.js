@@ -1,11 +1,16 @@
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import {
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
   getLastNotificationResponse,
 } from 'expo-notifications';
 
-/** Returns the URL in `response`, and clears it so that the next launch does not reopen it. */
+// The native modules cache the latest URL. Each is cleared once read, so a reload does not reopen it.
+const consumeLinkingUrl = (url) => {
+  clearInitialURL();
+  return url;
+};
+
 const consumeNotificationUrl = (response) => {
   clearLastNotificationResponse();
   return response?.notification.request.content.data?.url;
@@ -13,10 +18,13 @@ const consumeNotificationUrl = (response) => {
 
 /** Deep links from widgets and from tapped notifications. */
 export const links = {
-  initialUrl: async () => consumeNotificationUrl(getLastNotificationResponse()) ?? getInitialURL(),
+  // Not getInitialURL, which returns a stale intent when Android recreates a killed activity.
+  initialUrl: async () =>
+    consumeNotificationUrl(getLastNotificationResponse()) ?? consumeLinkingUrl(getLinkingURL()),
+
   subscribe: (listener) => {
     const subscriptions = [
-      addEventListener('url', ({ url }) => listener(url)),
+      addEventListener('url', ({ url }) => listener(consumeLinkingUrl(url))),
       addNotificationResponseReceivedListener((response) =>
         listener(consumeNotificationUrl(response)),
       ),
