@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import createKnex from 'knex';
-import { Pool, TypeOverrides, defaults, types } from 'pg';
+import { Client, Pool, TypeOverrides, defaults, types } from 'pg';
 import { SettingError } from '../config.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -56,15 +56,21 @@ export const openDatabase = async (config, logger) => {
  * Each has one connection of its own, so events stay in order and neither starves the other.
  */
 export const openEventPool = (config, onError) => {
-  const createPool = () => new Pool({ ...connectionTo(config), max: 1 }).on('error', onError);
-  const [listenPool, notifyPool] = [createPool(), createPool()];
+  const notifyPool = new Pool({ ...connectionTo(config), max: 1 }).on('error', onError);
+
+  // Not pooled: the adapter never releases a client that has dropped or is still connecting.
+  let listenClient = null;
+  const closeListenClient = () => listenClient?.removeAllListeners('end').end();
+
   return {
     connect: async () => {
-      const client = await listenPool.connect();
-      // The adapter reconnects without releasing a dropped client, which would exhaust the pool.
-      return client.on('error', onError).once('end', () => client.release(true));
+      closeListenClient();
+      const client = new Client(connectionTo(config)).on('error', onError);
+      listenClient = client;
+      await client.connect();
+      return Object.assign(client, { release: closeListenClient });
     },
     query: (text, values) => notifyPool.query(text, values),
-    end: () => Promise.all([listenPool.end(), notifyPool.end()]),
+    end: () => Promise.all([closeListenClient(), notifyPool.end()]),
   };
 };

@@ -30,7 +30,12 @@ export const createBabies = ({ db, clock, access, live }) => {
       const stored = await babies.find(trx, input.id);
       const defaults = { ...unstamped('baby', stored), updatedAt: stampAfter(stored, clock.now()) };
       const value = validate(checkBaby, { ...defaults, ...input }, clock.now());
-      const incoming = { ...versionFrom('baby', stored, value), updatedBy: caller.userId };
+      // `defaults` only complete the input for validation. Stamping them would override other edits.
+      const sentFields = Object.entries(value).filter(([field]) => field in input);
+      const changes = value.byField
+        ? value
+        : { ...Object.fromEntries(sentFields), updatedAt: value.updatedAt };
+      const incoming = { ...versionFrom('baby', stored, changes), updatedBy: caller.userId };
       const merged = merge('baby', stored, incoming);
       await babies.update(trx, merged);
       return merged;
