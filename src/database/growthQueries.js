@@ -11,8 +11,9 @@ export const readMeasurements = async (db, { babyId, measure }) => {
     readRecord(db, { kind: 'baby', id: babyId }),
     readNotebook(db, { babyId }),
     db.all(
-      `SELECT id, startAt, data ->> '${field}' AS ${field} FROM entries
-       WHERE babyId = ? AND deleted = 0 AND type = ? ORDER BY startAt`,
+      `SELECT id, startAt, data ->> '${field}' AS ${field} FROM entries INDEXED BY measurements
+       WHERE deleted = 0 AND type IN ('weight', 'height', 'head') AND babyId = ? AND type = ?
+       ORDER BY startAt`,
       [babyId, measure],
     ),
   ]);

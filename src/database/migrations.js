@@ -12,6 +12,9 @@ export const MIGRATIONS = [
   ${recordTable('entries', 'type TEXT NOT NULL, startAt TEXT NOT NULL')}
   CREATE INDEX entriesByTime ON entries (babyId, startAt) WHERE deleted = 0;
   CREATE INDEX entriesByType ON entries (babyId, type, startAt) WHERE deleted = 0;
+  -- A covering index: measurements are sparse, so each would otherwise cost a page read.
+  CREATE INDEX measurements ON entries (babyId, type, startAt, id, deleted, data)
+    WHERE deleted = 0 AND type IN ('weight', 'height', 'head');
   CREATE INDEX openSleeps ON entries (babyId, startAt)
     WHERE deleted = 0 AND type = 'sleep' AND data ->> 'endAt' IS NULL;
 
