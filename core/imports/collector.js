@@ -28,27 +28,27 @@ const splitText = (text) => text.replace(UNSTORABLE_CHARACTER, '\ufffd').match(T
 
 /**
  * Takes what a format's reader finds, and gives it ids and checks it. Times are epoch milliseconds.
- * A reader works through a `place`, which has a `line`, and the `wall` time that is written on it.
+ * `currentRow` is the row being read, with its `line` number and its wall-clock time `wall`.
  */
 export const createCollector = ({ format, babyId, answers, now }) => {
   const found = { entries: [], diaryDays: [], notebook: [], skipped: [], others: [], notices: [] };
   const questions = new Map();
   const occurrences = new Map();
-  let place = null;
+  let currentRow = null;
 
-  const skip = (reason) => found.skipped.push({ line: place.line, reason });
-  const notice = (text) => found.notices.push({ line: place?.line ?? null, text });
+  const skip = (reason) => found.skipped.push({ line: currentRow.line, reason });
+  const notice = (text) => found.notices.push({ line: currentRow?.line ?? null, text });
 
   // Uses the row's own key, or else its wall-clock minute, which no zone or dropped seconds change.
   const deriveRecordId = (...values) => {
-    const wallMinute = Math.floor(place.wall / MINUTE);
-    const identity = place.key ? [place.key, values[0]] : [wallMinute, ...values];
+    const wallMinute = Math.floor(currentRow.wall / MINUTE);
+    const identity = currentRow.key ? [currentRow.key, values[0]] : [wallMinute, ...values];
     const key = `${format.source} ${format.name} ${identity}`.toLowerCase();
     const occurrence = (occurrences.get(key) ?? 0) + 1;
     occurrences.set(key, occurrence);
-    if (occurrence > 1 && !place.key) notice('The same as an earlier line. Both are kept');
+    if (occurrence > 1 && !currentRow.key) notice('The same as an earlier line. Both are kept');
     const id = derivedId('import', babyId, key, occurrence);
-    return place.key ? id : toTimeOrderedId(id, wallMinute * MINUTE);
+    return currentRow.key ? id : toTimeOrderedId(id, wallMinute * MINUTE);
   };
 
   const problemsOf = (check, record) =>
@@ -78,7 +78,7 @@ export const createCollector = ({ format, babyId, answers, now }) => {
     if (why && type === 'other') return skip(why);
     if (why) return other(start, [RECORD_TYPES[type].label, said].filter(Boolean).join(': '), note);
     found.entries.push(record);
-    if (type === 'other' && !id) found.others.push({ line: place.line, text: first });
+    if (type === 'other' && !id) found.others.push({ line: currentRow.line, text: first });
     return rest.forEach((piece) => other(start, piece));
   };
 
@@ -96,20 +96,20 @@ export const createCollector = ({ format, babyId, answers, now }) => {
     nameChild: (child) => Object.assign(found, { child }),
 
     /** Reads one line. If `read` throws LeftOut, the rest of the line is listed as skipped. */
-    at: (where, read) => {
-      place = where;
+    at: (row, read) => {
+      currentRow = row;
       try {
         read();
       } catch (error) {
         if (!(error instanceof LeftOut)) throw error;
         skip(error.message);
       }
-      place = null;
+      currentRow = null;
     },
 
     /** A vaccine or a first. One that does not fit the notebook is kept as an entry. */
     notebook: ({ sort, start, title, note }) => {
-      const date = toInstant(place.wall).slice(0, 10);
+      const date = toInstant(currentRow.wall).slice(0, 10);
       const record = {
         id: deriveRecordId(sort, title),
         babyId,
@@ -124,7 +124,7 @@ export const createCollector = ({ format, babyId, answers, now }) => {
 
     /** What passes a day's length goes into entries at its `start`. */
     diary: ({ start, text }) => {
-      const date = toInstant(place.wall).slice(0, 10);
+      const date = toInstant(currentRow.wall).slice(0, 10);
       const [first, ...rest] = splitText(text);
       found.diaryDays.push({
         id: diaryDayId(babyId, date),
