@@ -50,3 +50,13 @@ for (const [variantName, applyVariant] of Object.entries(VARIANTS)) {
     }
   });
 }
+
+test('a whole serial number in a date column gives the same entry as the date', () => {
+  const parseWeight = (date) => readExport(`child_id,weight,date\n1,4380,${date}`).entries;
+  assert.deepEqual(parseWeight('45730'), parseWeight('2025-03-14'));
+});
+
+test('a whole serial number in a time column is midnight', () => {
+  const [entry] = readExport('Baby,Time,Status\nIvo,45730,Wet').entries;
+  assert.equal(entry.startAt, '2025-03-14T00:00:00.000Z');
+});

@@ -16,15 +16,18 @@ const matchTime = (cell) =>
 const SERIAL_DATE = /^[45]\d{4}([.,]\d{1,15})?$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 
-const parseSerialDate = (cell) => {
+const parseSerialDate = (cell, isDateColumn) => {
   const dayCount = Number(cell.replace(',', '.'));
+  // A whole number is noon in a "date" column, like any date alone, and midnight in a time column.
+  if (/^\d+$/.test(cell) && isDateColumn) return SERIAL_EPOCH + (dayCount + 0.5) * DAY;
   return SERIAL_EPOCH + Math.round((dayCount * DAY) / SECOND) * SECOND;
 };
 
 const NUMBERED_DAY = /^(\d\d?)[-/.](\d\d?)[-/.]\d/;
 
 /** Gives `read(cell)`, which gives `{ wall, offset }`. Day or month first is settled for the file. */
-export const createTimeReader = ({ lines, log, format }) => {
+export const createTimeReader = ({ lines, log, format, names }) => {
+  const isDateColumn = names.includes('date');
   let order = null;
 
   const settleOrder = (example, separator) => {
@@ -59,7 +62,7 @@ export const createTimeReader = ({ lines, log, format }) => {
   };
 
   return (cell) => {
-    if (SERIAL_DATE.test(cell)) return { wall: parseSerialDate(cell), offset: null };
+    if (SERIAL_DATE.test(cell)) return { wall: parseSerialDate(cell, isDateColumn), offset: null };
     const parts = matchTime(cell);
     const unreadable = () => new LeftOut(`${quoted(cell)} is not a date and time that can be read`);
     if (!parts) throw unreadable();
