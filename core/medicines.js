@@ -1,12 +1,13 @@
 // `doses` are a baby's medicine entries, newest first, without the one that is being written.
+import { normaliseText } from './text.js';
 import { DAY, MINUTE, toMs } from './time.js';
 
-const simplify = (name) => (name ?? '').normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+const normaliseName = (name) => normaliseText(name ?? '').replace(/\s+/g, ' ').trim();
 
 /** A listed medicine such as `Calpol (paracetamol)` also answers to each half of its name. */
 const namesOf = ({ medicineName, medicineCode }) => {
-  const whole = simplify(medicineName);
-  const halves = medicineCode ? whole.split(/[()]/).map(simplify) : [];
+  const whole = normaliseName(medicineName);
+  const halves = medicineCode ? whole.split(/[()]/).map(normaliseName) : [];
   return [whole, ...halves].filter(Boolean);
 };
 
@@ -52,11 +53,11 @@ const lastSet = (field, doses) => doses.find((dose) => dose[field])?.[field] ?? 
  * then the rest of what the search `found`.
  */
 export const suggestMedicines = (typed, doses, found) => {
-  const own = doses.filter(({ medicineName }) => simplify(medicineName).includes(simplify(typed)));
+  const own = doses.filter(({ medicineName }) => normaliseName(medicineName).includes(normaliseName(typed)));
   const listed = found.map(({ name, code }) => ({ medicineName: name, medicineCode: code }));
   const byName = new Map();
   for (const medicine of [...own, ...listed]) {
-    const name = simplify(medicine.medicineName);
+    const name = normaliseName(medicine.medicineName);
     const first = byName.get(name) ?? medicine;
     if (name)
       byName.set(name, { ...first, medicineCode: first.medicineCode ?? medicine.medicineCode });

@@ -1,6 +1,7 @@
 import { diaryDayId } from '../diary.js';
 import { derivedId, toTimeOrderedId } from '../ids.js';
 import { RECORD_TYPES } from '../recordTypes.js';
+import { replaceUnstorable } from '../text.js';
 import { MINUTE, toInstant } from '../time.js';
 import { FUTURE_LIMIT_MS } from '../validation/check.js';
 import { NOTE_LENGTH, checkEntry } from '../validation/entry.js';
@@ -20,11 +21,10 @@ const IDENTIFYING = [
   'medicineName',
 ];
 
-const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/gu;
 const TEXT_CHUNK = new RegExp(`[^]{1,${NOTE_LENGTH}}`, 'gu');
 
-/** Splits `text` into chunks of NOTE_LENGTH, with U+FFFD for each NUL or lone surrogate. */
-const splitText = (text) => text.replace(UNSTORABLE_CHARACTER, '\ufffd').match(TEXT_CHUNK);
+/** Splits `text` into storable chunks of at most NOTE_LENGTH characters. */
+const splitText = (text) => replaceUnstorable(text).match(TEXT_CHUNK);
 
 /**
  * Takes what a format's reader finds, and gives it ids and checks it. Times are epoch milliseconds.

@@ -3,6 +3,7 @@ import { CHOICES, MEASURES } from '../entryFields.js';
 import { formatDuration } from '../format.js';
 import { round } from '../numbers.js';
 import { RECORD_TYPES } from '../recordTypes.js';
+import { normaliseText } from '../text.js';
 import { toStored } from '../units.js';
 
 /** Why a line cannot be read. Files can hold many of these, so it has no stack to collect. */
@@ -15,9 +16,6 @@ export class LeftOut {
 export const quoted = (text) => `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
 
 export const joinNotes = (...notes) => notes.filter(Boolean).join('\n');
-
-/** Returns `text` in lower case and NFKC form, which maps full-width characters to ASCII. */
-export const normaliseText = (text) => text.normalize('NFKC').toLowerCase();
 
 /** Lower-case letters and digits only, so that `Amount (oz.)` and `AMOUNT_OZ` are one name. */
 export const simplify = (text) => normaliseText(text).replace(/[^a-z0-9]/g, '');

@@ -55,11 +55,15 @@ const childSection = ({ baby, notebook, format, now }) => {
   };
 };
 
+// An average of 0 means that the family does not log that type, except for poop: a period with wet
+// nappies and no poop is a finding.
+const isReportable = (figure, average) => average > 0 || (average === 0 && figure === FIGURES.poop);
+
 const averagesSection = (days, { units }) => ({
   title: 'Daily averages',
   head: ['What', 'A day', 'Days counted'],
   rows: AVERAGED.map((name) => [FIGURES[name], dailyAverage(FIGURES[name], days)])
-    .filter(([, { value }]) => value > 0)
+    .filter(([figure, { value }]) => isReportable(figure, value))
     .map(([figure, { value, dayCount }]) => [
       figure.label,
       formatFigure(figure, value, units),

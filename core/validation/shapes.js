@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { round } from '../numbers.js';
+import { isStorable } from '../text.js';
 import { toInstant, toMs } from '../time.js';
 import { METRIC, QUANTITIES, unitOf } from '../units.js';
 
@@ -12,9 +13,6 @@ export const coded = (code, error) => ({ error, params: { code } });
 
 /** Counts as PostgreSQL does, so that an emoji is not two. */
 export const countCharacters = (value) => [...value].length;
-
-// PostgreSQL can store neither NUL nor half of a surrogate pair.
-const isStorable = (value) => !value.includes('\0') && !/[\ud800-\udfff]/u.test(value);
 
 export const text = (max, base = z.string('Enter text')) =>
   base

@@ -1,3 +1,4 @@
+import { toInstant } from '@cradlenote/core/time.js';
 import { TABLES, selectRecords } from './records.js';
 
 const PAGE_SIZE = 1000;
@@ -15,12 +16,12 @@ export const eachEntryPage = async (db, babyId, onPage) => {
   for (; page.length > 0; page = await pageAfter(page.at(-1))) await onPage(page);
 };
 
-/** Returns the fields that identify an event, for every live entry of `babyId`. */
-export const readEntryIdentities = (db, babyId) =>
+/** Returns the fields that identify an event, for the live entries that start in [from, to). */
+export const readEntryIdentities = (db, { babyId, from, to }) =>
   db.all(
     `SELECT id, type, startAt, data ->> 'medicineName' AS medicineName, data ->> 'note' AS note
-     FROM entries WHERE babyId = ? AND deleted = 0`,
-    [babyId],
+     FROM entries WHERE babyId = ? AND deleted = 0 AND startAt >= ? AND startAt < ?`,
+    [babyId, toInstant(from), toInstant(to)],
   );
 
 export const readImportedIds = async (db, kind, importId) => {

@@ -37,6 +37,12 @@ test('the preview lists a skipped line with its reason', async ({ phone }) => {
   await expect(phone.getText('"teatime" is not a date and time that can be read')).toBeVisible();
 });
 
+test('the preview counts the entries that the log already has', async ({ phone }) => {
+  await logFormula(phone, { amount: '135', time: '09:10' });
+  await previewImport(phone, HUCKLEBERRY_FILE);
+  await expect(phone.getText(/^1 entry left out: the log already has/)).toBeVisible();
+});
+
 test('the preview asks for the order of an ambiguous date', async ({ phone }) => {
   await openSettingsRow(phone, 'Import');
   await phone.fillField('Paste an export', 'Baby,Time,Status,Note\nMia,"6/10/25, 08:00",Wet');

@@ -109,6 +109,15 @@ describe("the doctor's summary", () => {
     assert.match(renderSummary({ entries }), /102\.2 °F/);
   });
 
+  test('reports 0 poops a day when only wet nappies were logged', () => {
+    const html = renderSummary({ entries: [buildEntry('pee', 24)] });
+    assert.match(html, /<td>Poop<\/td><td>0<\/td>/);
+  });
+
+  test('has no pee row when only poops were logged', () => {
+    assert.doesNotMatch(renderSummary({ entries: [buildEntry('poop', 24)] }), /Pee/);
+  });
+
   test("has the mother's section only when her pages are passed", () => {
     assert.doesNotMatch(renderSummary({}), /Mother/);
     assert.match(renderSummary({ privatePages: [] }), /Mother/);

@@ -89,10 +89,11 @@ test("an edit survives the partner's offline import of the same file", async (t)
   assert.deepEqual(await b.all('entry'), await a.all('entry'));
 });
 
-test('an import omits a feed that the family also logged in the app', async (t) => {
+test("an import omits feeds that were also logged in the app, up to the file's ends", async (t) => {
   const { a, babyId } = await twoPhones(t, backend);
-  await a.save('entry', { babyId, type: 'formula', startAt: '2025-03-14T01:00:42.000Z' });
-  assert.equal((await importSource(a, babyId, buildCsvSource(3))).addedCount, 2);
+  await a.save('entry', { babyId, type: 'formula', startAt: '2025-03-14T00:00:00.000Z' });
+  await a.save('entry', { babyId, type: 'formula', startAt: '2025-03-14T02:00:59.999Z' });
+  assert.equal((await importSource(a, babyId, buildCsvSource(3))).addedCount, 1);
 });
 
 test('undo removes an import from both phones', async (t) => {

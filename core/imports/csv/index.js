@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 import { Explained } from '../../explained.js';
+import { normaliseText } from '../../text.js';
 import { BABY_BUDDY } from '../formats/babyBuddy.js';
 import { BABY_TRACKER } from '../formats/babyTracker.js';
 import { CRADLENOTE } from '../formats/cradlenote.js';
 import { GLOW } from '../formats/glow.js';
 import { HUCKLEBERRY } from '../formats/huckleberry.js';
 import { NARA } from '../formats/nara.js';
-import { LeftOut, normaliseText, simplify } from '../values.js';
+import { LeftOut, simplify } from '../values.js';
 import { createRowReader } from './row.js';
 
 /**

@@ -1,7 +1,8 @@
 import { Explained } from '../../explained.js';
+import { normaliseText } from '../../text.js';
 import { DAY, MINUTE, SECOND } from '../../time.js';
 import { hourOf, monthOf, wallTime } from '../dates.js';
-import { LeftOut, normaliseText, quoted } from '../values.js';
+import { LeftOut, quoted } from '../values.js';
 
 const PART = '(\\d{1,4}|[a-z]{3,9})';
 const DATE = `(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6},? )?${PART}([-/. ]{1,2})${PART}[-/., ]{1,2}(\\d{1,4})`;

@@ -49,8 +49,8 @@ const WeeklyGraphs = () => {
         />
       ))}
       <Text variant="small" colour="muted" centred>
-        Tap a day for its figures. Averages leave out today, and days with nothing of that kind
-        logged.
+        Tap a day for its figures. Averages leave out today, the day of the birth, and days with
+        nothing of that kind logged.
       </Text>
     </>
   );
