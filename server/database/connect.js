@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import createKnex from 'knex';
-import { Client, Pool, TypeOverrides, defaults, types } from 'pg';
+import { TypeOverrides, defaults, types } from 'pg';
 import { SettingError } from '../config.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -16,7 +16,7 @@ const createParsers = () => {
   return parsers;
 };
 
-const connectionTo = ({ databaseUrl }) => {
+export const buildConnectionOptions = ({ databaseUrl }) => {
   // pg takes this from $USER, which a service often lacks.
   defaults.user ||= userInfo().username;
   return {
@@ -33,7 +33,7 @@ export const openDatabase = async (config, logger) => {
   const warn = () => logger.warn('database connection failed');
   const db = createKnex({
     client: 'pg',
-    connection: () => connectionTo(config),
+    connection: () => buildConnectionOptions(config),
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 2 * CONNECT_TIMEOUT_MS,
     log: { warn, error: warn },
@@ -49,28 +49,4 @@ export const openDatabase = async (config, logger) => {
     throw new SettingError(`DATABASE_URL: ${(error.message || error.code).replace(/\s+/g, ' ')}`);
   }
   return db;
-};
-
-/**
- * Opens the pool for Socket.IO's adapter, which calls `connect` to LISTEN and `query` to NOTIFY.
- * Each has one connection of its own, so events stay in order and neither starves the other.
- */
-export const openEventPool = (config, onError) => {
-  const notifyPool = new Pool({ ...connectionTo(config), max: 1 }).on('error', onError);
-
-  // Not pooled: the adapter never releases a client that has dropped or is still connecting.
-  let listenClient = null;
-  const closeListenClient = () => listenClient?.removeAllListeners('end').end();
-
-  return {
-    connect: async () => {
-      closeListenClient();
-      const client = new Client(connectionTo(config)).on('error', onError);
-      listenClient = client;
-      await client.connect();
-      return Object.assign(client, { release: closeListenClient });
-    },
-    query: (text, values) => notifyPool.query(text, values),
-    end: () => Promise.all([closeListenClient(), notifyPool.end()]),
-  };
 };

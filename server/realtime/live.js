@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { openEventPool } from '../database/connect.js';
+import { openEventPool } from '../database/eventPool.js';
 import { babyRoom, sessionRoom, userRoom } from './rooms.js';
 
 /** What the server tells phones. It goes through PostgreSQL, and so reaches every process. */

@@ -92,6 +92,22 @@ test('events, removal and sign-out reach a phone on another process', async (t) 
   await eventually(() => assert.ok(ownerHears.disconnected));
 });
 
+test('events keep up with writes at full load', async (t) => {
+  const [server] = (await startCluster(t, 1)).servers;
+  const { owner, partner, baby } = await server.api.createFamily();
+  const socket = await listenTo(t, server.url, partner, baby);
+  const [clientCount, writesPerClient] = [32, 30];
+  const runClient = async () => {
+    for (let count = 0; count < writesPerClient; count += 1) {
+      await owner.put('entry', bottle(baby.id));
+    }
+  };
+  await Promise.all(Array.from({ length: clientCount }, runClient));
+
+  const backlog = clientCount * writesPerClient - heardOf(socket, 'entry:changed').length;
+  assert.ok(backlog < 5 * clientCount, `${backlog} events were undelivered after the last write`);
+});
+
 test('limits on guessing and on mail hold across processes', async (t) => {
   const { servers } = await startCluster(t, 2);
   const parent = await servers[0].api.createParent();
