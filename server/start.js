@@ -1,16 +1,14 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { SettingError } from './config.js';
 import { openDatabase } from './database/connect.js';
+import { createHttpServer } from './httpServer.js';
 import { createMailer } from './mail/mailer.js';
 import { admitPhones } from './realtime/admit.js';
 import { createLive } from './realtime/live.js';
 import { createServices } from './services/index.js';
 
 const LONGEST_SHUTDOWN_MS = 10_000;
-// Longer than a proxy keeps its own side open, or it would reuse a connection as it closes.
-const KEEP_ALIVE_MS = 75_000;
 
 /** Migrates the database, builds the server and listens. `close` lets running requests finish. */
 export const startServer = async (config, { logger, clock = { now: () => Date.now() } }) => {
@@ -24,7 +22,7 @@ export const startServer = async (config, { logger, clock = { now: () => Date.no
     mailer: createMailer(config, logger),
   });
   const app = createApp({ services, config, logger });
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const http = createHttpServer(app);
   const io = live.attach(http);
   admitPhones(io, { ...services, clock, logger });
   const stopSweeping = services.housekeeping.start();

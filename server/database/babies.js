@@ -3,6 +3,8 @@ import { ticked } from './clock.js';
 
 const EDITED = [...Object.keys(BLANK_BABY), 'fieldStamps', 'updatedAt', 'updatedBy'];
 
+const ACTIVE_MEMBERSHIP = { leftAt: null, awaits: null };
+
 const ofThisBaby = (db) => db('memberships').where('babyId', db.ref('babies.id'));
 
 const select = (db) =>
@@ -13,11 +15,14 @@ const select = (db) =>
 export const find = (db, id) => select(db).where({ id }).first();
 
 export const ofUser = (db, userId) => {
-  const active = db('memberships').where({ userId, leftAt: null, awaits: null });
+  const active = db('memberships').where({ userId, ...ACTIVE_MEMBERSHIP });
   return select(db).whereIn('id', active.select('babyId')).orderBy(['createdAt', 'id']);
 };
 
 export const clockOf = async (db, id) => (await db('babies').where({ id }).first('clock'))?.clock;
+
+export const readRestoreTime = async (db, id) =>
+  (await db('babies').where({ id }).first('restoredAt'))?.restoredAt;
 
 /** Gives false if the id is in use. */
 export const insert = async (db, baby) =>
@@ -43,4 +48,17 @@ export const lock = async (trx, { babyId, userId, now, ticks }) => {
     .where({ id: babyId })
     .update(ticked(trx, now, ticks), ['clock', 'restoredAt', membership.as('membership')]);
   return locked;
+};
+
+/**
+ * Builds a lock query for use outside a transaction, which changes nothing unless `userId` is an
+ * active member. It returns `clock`, which is null if the membership ended during the lock wait.
+ */
+export const buildLockQuery = (db, { babyId, userId, now, ticks }) => {
+  const membership = ofThisBaby(db).where({ userId, ...ACTIVE_MEMBERSHIP });
+  const clockIfStillMember = membership.clone().forShare().select('babies.clock');
+  return db('babies')
+    .where({ id: babyId })
+    .whereExists(membership)
+    .update(ticked(db, now, ticks), [clockIfStillMember.as('clock')]);
 };

@@ -1,4 +1,6 @@
 import { KINDS } from '@cradlenote/core/kinds.js';
+import { listTicks } from './clock.js';
+import { runPrepared } from './prepared.js';
 
 // Columns have the API's names, so a row is a record.
 export const RECORD_TABLES = {
@@ -7,17 +9,36 @@ export const RECORD_TABLES = {
   notebookRecord: 'notebookRecords',
 };
 
-/** One JSON parameter carries any number of records. */
-const insert = (db, kind, records) => {
-  const table = RECORD_TABLES[kind];
-  const rows = 'SELECT * FROM json_populate_recordset(NULL::??, ?)';
-  return db(table).insert(db.raw(rows, [table, JSON.stringify(records)]));
-};
+// Expands a JSON array into rows. Their `syncedAt` values are the ticks that end at `lock.clock`.
+const NEW_ROWS_SQL = `
+  SELECT record.*
+  FROM lock,
+    jsonb_array_elements(?) WITH ORDINALITY AS input(fields, ordinal),
+    jsonb_build_object('syncedAt', clock - (? - ordinal) * interval '1 ms') AS tick,
+    jsonb_populate_record(NULL::??, fields || tick) AS record
+  WHERE clock IS NOT NULL`;
 
-/** Stores those of the records that meet no stored one, and gives the set of their `syncedAt`. */
-export const insertNew = async (db, kind, records) => {
-  const added = await insert(db, kind, records).onConflict().ignore().returning('syncedAt');
-  return new Set(added.map(({ syncedAt }) => syncedAt));
+/**
+ * Runs `lockQuery` and inserts `records` in one statement, so the lock spans no round trip.
+ * `lockQuery` must advance a sync clock by one tick a record, and return it as `clock`.
+ * Returns each record's `syncedAt`, with null for one that conflicts with a stored record.
+ * Returns null and inserts nothing if `lockQuery` returns no clock.
+ */
+export const insertNew = async (db, kind, records, lockQuery) => {
+  const table = RECORD_TABLES[kind];
+  const newRows = db.raw(NEW_ROWS_SQL, [JSON.stringify(records), records.length, table]);
+  const query = db
+    .with('lock', lockQuery)
+    .with('inserted', db(table).insert(newRows, ['syncedAt']).onConflict().ignore())
+    .from('lock')
+    .leftJoin('inserted', db.raw('true'))
+    .whereNotNull('clock');
+  const rows = await runPrepared(db, query);
+  if (rows.length === 0) return null;
+
+  const usedTicks = new Set(rows.map(({ syncedAt }) => syncedAt));
+  const ticks = listTicks(rows[0].clock, records.length);
+  return ticks.map((tick) => (usedTicks.has(tick) ? tick : null));
 };
 
 /** The stored versions of records of one baby or user. */
@@ -31,7 +52,10 @@ export const findRivals = (db, kind, records) => {
 
 export const replace = async (db, kind, records) => {
   if (records.length === 0) return;
-  await insert(db, kind, records)
+  const table = RECORD_TABLES[kind];
+  const rowsSql = 'SELECT * FROM json_populate_recordset(NULL::??, ?)';
+  await db(table)
+    .insert(db.raw(rowsSql, [table, JSON.stringify(records)]))
     .onConflict('id')
     .merge([
       ...Object.keys(KINDS[kind].blank),

@@ -1,3 +1,5 @@
+import { runPrepared } from './prepared.js';
+
 const MOST_UNUSED_SUCCESSORS = 20;
 
 const withTokens = (db) => db('sessionTokens').join('sessions', 'sessions.id', 'sessionId');
@@ -6,11 +8,14 @@ export const insert = async (db, userId) => (await db('sessions').insert({ userI
 
 export const addTokens = (db, tokens) => db('sessionTokens').insert(tokens);
 
-export const findByAccess = (db, accessHash, now) =>
-  withTokens(db)
+export const findByAccess = async (db, accessHash, now) => {
+  const query = withTokens(db)
     .where({ accessHash })
     .where('accessExpiresAt', '>', now)
-    .first('userId', 'sessionId', 'accessExpiresAt');
+    .select('userId', 'sessionId', 'accessExpiresAt');
+  const [session] = await runPrepared(db, query);
+  return session;
+};
 
 /** Gives the session's id. Its refreshes take turns, and each sees what the last one left. */
 export const lockByRefresh = async (trx, refreshHash, now) => {

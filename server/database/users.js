@@ -29,10 +29,8 @@ export const signUp = async (db, user) => {
 export const stillHasPassword = async (trx, { id, passwordHash }) =>
   Boolean(await trx('users').where({ id, passwordHash }).forShare().first('id'));
 
-/** Locks the user and moves the clock of their private pages. */
-export const lock = async (trx, { userId, now, ticks }) =>
-  (
-    await trx('users')
-      .where({ id: userId })
-      .update(ticked(trx, now, ticks), ['clock'])
-  )[0];
+/** Builds a query that locks the user, advances their private pages' clock and returns `clock`. */
+export const buildLockQuery = (db, { userId, now, ticks }) =>
+  db('users')
+    .where({ id: userId })
+    .update(ticked(db, now, ticks), ['clock']);

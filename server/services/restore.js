@@ -8,13 +8,12 @@ import { requireActive } from './access.js';
 
 const BELIEVED_FOR_MS = 90 * DAY;
 
-const isRecovering = ({ restoredAt }, now) =>
-  restoredAt && now - toMs(restoredAt) < BELIEVED_FOR_MS;
+const isRecovering = (restoredAt, now) => restoredAt && now - toMs(restoredAt) < BELIEVED_FOR_MS;
 
-/** The members to whom a phone may credit a record that it brings back. */
-export const believedAuthors = async (trx, baby, now) =>
-  isRecovering(baby, now)
-    ? (await memberships.ofBaby(trx, baby.babyId)).map(({ userId }) => userId)
+/** Returns the ids of the users whom a phone may name as authors of a restored record. */
+export const listTrustedAuthorIds = async (db, babyId, now) =>
+  isRecovering(await babyRows.readRestoreTime(db, babyId), now)
+    ? (await memberships.ofBaby(db, babyId)).map(({ userId }) => userId)
     : [];
 
 export const createRestore = ({ db, clock, babies, live }) => {
@@ -42,7 +41,7 @@ export const createRestore = ({ db, clock, babies, live }) => {
     const { role } = agrees
       ? await memberships.put(trx, { ...own, awaits: null })
       : requireActive(own);
-    if (role !== 'owner' || !isRecovering(lock, clock.now())) return [];
+    if (role !== 'owner' || !isRecovering(lock.restoredAt, clock.now())) return [];
 
     const ended = [];
     const leaversFirst = [...members].sort((a, b) => !a.leftAt - !b.leftAt);

@@ -28,21 +28,23 @@ const damaged = (request, value) => [
   ),
 ];
 
+const assertNoServerError = async (world, route, request) => {
+  const status = await answerTo(world, route, request);
+  assert.ok(status === 'ok' || status < 500, `${route} ${JSON.stringify(request).slice(0, 400)}`);
+};
+
 test('no route answers a damaged request with a 500', async () => {
   const world = await createWorld(backend, 'owner');
   const values = [...ODD_VALUES, ...fc.sample(fc.jsonValue(), { seed: 7, numRuns: 6 })];
-  let sent = 0;
-  for (const [route, [, toRequest]] of Object.entries(ROUTES)) {
-    for (const request of values.flatMap((value) => damaged(toRequest?.(world) ?? {}, value))) {
-      const answer = await answerTo(world, route, request);
-      assert.ok(
-        answer === 'ok' || answer < 500,
-        `${route} ${JSON.stringify(request).slice(0, 400)}`,
-      );
-      sent += 1;
+  let requestCount = 0;
+  for (const [route, [, buildRequest]] of Object.entries(ROUTES)) {
+    for (const value of values) {
+      const requests = damaged(buildRequest?.(world) ?? {}, value);
+      await Promise.all(requests.map((request) => assertNoServerError(world, route, request)));
+      requestCount += requests.length;
     }
   }
-  assert.ok(sent > 2000);
+  assert.ok(requestCount > 2000);
 });
 
 test('bodies that are deep, huge or not JSON get a 4xx', async () => {
