@@ -1,9 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
+import { createRequire } from 'node:module';
 import { createInterface } from 'node:readline';
 import { ROOT, setupError } from './environment.js';
 import { LOOPBACK } from './listen.js';
+
+const { scripts } = createRequire(import.meta.url)('../package.json');
+const PRODUCTION_NODE_ARGS = scripts.server.split(' ').slice(1);
 
 /** The settings of a server on loopback, behind one trusted proxy so that callers can differ. */
 export const serverSettings = ({ databaseUrl, smtpUrl, port }) => ({
@@ -16,9 +19,10 @@ export const serverSettings = ({ databaseUrl, smtpUrl, port }) => ({
   TRUST_PROXY: '1',
 });
 
-/** Runs the production server, or another `script` that logs its `url`, in a process of its own. */
-export const spawnServer = async (settings, { script = 'server/index.js', onLog } = {}) => {
-  const child = spawn(process.execPath, [path.join(ROOT, script)], {
+/** Spawns the server as `npm run server` does. `nodeArgs` can name another that logs its `url`. */
+export const spawnServer = async (settings, { nodeArgs = PRODUCTION_NODE_ARGS, onLog } = {}) => {
+  const child = spawn(process.execPath, nodeArgs, {
+    cwd: ROOT,
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

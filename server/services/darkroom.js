@@ -16,7 +16,8 @@ const refuseFile = () => {
 };
 
 const encode = async (picture, [quality, ...lower]) => {
-  const jpeg = await picture.clone().jpeg({ quality }).toBuffer();
+  // optimiseCoding would save 6% of the size, but makes each libuv thread retain a whole image.
+  const jpeg = await picture.clone().jpeg({ quality, optimiseCoding: false }).toBuffer();
   return jpeg.length > PHOTO_LIMITS.bytes && lower.length > 0 ? encode(picture, lower) : jpeg;
 };
 
