@@ -1,10 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import DiaryScreen from '../screens/diary/DiaryScreen.js';
-import GraphsScreen from '../screens/graphs/GraphsScreen.js';
-import NotebookScreen from '../screens/notebook/NotebookScreen.js';
-import SettingsScreen from '../screens/settings/SettingsScreen.js';
-import TodayScreen from '../screens/today/TodayScreen.js';
 import Guard from './Guard.js';
 import Tabs from './Tabs.js';
 import { useTimeZoneReload } from './useTimeZoneReload.js';
@@ -12,11 +7,26 @@ import { useTimeZoneReload } from './useTimeZoneReload.js';
 const Tab = createBottomTabNavigator();
 
 const TABS = {
-  Today: { icon: 'clock-outline', getComponent: () => TodayScreen },
-  Graphs: { icon: 'chart-bar', getComponent: () => GraphsScreen },
-  Notebook: { icon: 'notebook-heart-outline', getComponent: () => NotebookScreen },
-  Diary: { icon: 'image-multiple-outline', getComponent: () => DiaryScreen },
-  Settings: { icon: 'cog-outline', getComponent: () => SettingsScreen },
+  Today: {
+    icon: 'clock-outline',
+    getComponent: () => require('../screens/today/TodayScreen.js').default,
+  },
+  Graphs: {
+    icon: 'chart-bar',
+    getComponent: () => require('../screens/graphs/GraphsScreen.js').default,
+  },
+  Notebook: {
+    icon: 'notebook-heart-outline',
+    getComponent: () => require('../screens/notebook/NotebookScreen.js').default,
+  },
+  Diary: {
+    icon: 'image-multiple-outline',
+    getComponent: () => require('../screens/diary/DiaryScreen.js').default,
+  },
+  Settings: {
+    icon: 'cog-outline',
+    getComponent: () => require('../screens/settings/SettingsScreen.js').default,
+  },
 };
 
 /** Today is always kept ready. Any other tab would only redraw unseen at every save. */

@@ -12,6 +12,12 @@ import {
 import { defineTask } from 'expo-task-manager';
 import { AccessibilityInfo, AppRegistry, Platform } from 'react-native';
 import appConfig from '../../app.json';
+import {
+  BABY_ROUTES,
+  OPEN_ROUTES,
+  SHEET_ROUTES,
+  USER_ROUTES,
+} from '../../src/navigation/routes.js';
 import { expoModuleMocks, nativeState, preferences } from './nativeMocks.js';
 import { setServerResponses } from './serverMock.js';
 
@@ -178,6 +184,13 @@ test.each(['Graphs', 'Notebook', 'Diary', 'Settings'])('the %s tab renders', asy
   render(<RootComponent />);
   fireEvent.press(await findByRole('tab', tabName));
   expect(await findByRole('heading', tabName)).toBeOnTheScreen();
+});
+
+test("every route's screen loads with the native modules", () => {
+  const routes = { ...OPEN_ROUTES, ...USER_ROUTES, ...BABY_ROUTES, ...SHEET_ROUTES };
+  for (const getComponent of Object.values(routes)) {
+    expect(getComponent()).toEqual(expect.any(Function));
+  }
 });
 
 test('a validation error is announced to screen readers', async () => {
