@@ -9,13 +9,19 @@ const USUAL_NAMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+// Software GPU emulation and each window's address bar renderers would compete with the app for CPU.
+const CHROMIUM_ARGS = [
+  '--disable-gpu',
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI',
+];
+
 /** Playwright's launch options for the Chromium that is on this computer. */
 export const chromiumOptions = () => {
   const named = setting('CHROMIUM_PATH');
   const executablePath = (named ? [named] : USUAL_NAMES)
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
-  if (executablePath) return { executablePath };
+  if (executablePath) return { executablePath, args: CHROMIUM_ARGS };
   throw setupError(
     `Can't find Chromium ${named ? `at ${named}` : 'on PATH'}.`,
     'Install it, or give its path as CHROMIUM_PATH in the environment or in .env (see .env.example).',
