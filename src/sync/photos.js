@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { SLOW } from '../api/client.js';
 import { Unreachable, isAccessLost, isBlocked, isSignedOut } from '../api/errors.js';
 import * as uploads from '../database/photoUploads.js';
@@ -48,10 +49,19 @@ export const createPhotos = ({ db, send, files, folder }) => {
     await files.write(pathOf(photo, size), bytes);
   };
 
-  /** The address of a photo's file, which is fetched and kept if need be. Null if out of reach. */
-  const uriOf = async (photo, size) => {
-    const held = () => files.uri(pathOf(photo, size));
-    return (await held()) ?? download(photo, size).then(held, () => null);
+  // Lookups of one file run in sequence, so it is downloaded and written only once.
+  const mutexesByPath = new Map();
+
+  /** Returns the URI of the photo's file, which it downloads if missing, or null if that fails. */
+  const uriOf = (photo, size) => {
+    const path = pathOf(photo, size);
+    const readUri = () => files.uri(path);
+    if (!mutexesByPath.has(path)) mutexesByPath.set(path, new Mutex());
+    return mutexesByPath
+      .get(path)
+      .runExclusive(
+        async () => (await readUri()) ?? download(photo, size).then(readUri, () => null),
+      );
   };
 
   return {

@@ -109,3 +109,12 @@ test('a photo is tried four times, never while offline, and holds no entry up', 
   assert.ok(uri);
   assert.equal(await b.account().photos.uriOf(photo, 'full'), uri);
 });
+
+test('concurrent lookups of a photo download it once', async (t) => {
+  const { b: phone, owner, babyId } = await twoPhones(t, backend);
+  const photo = await owner.addPhoto(babyId, await picture().jpeg().toBuffer());
+  const { mock: requests } = t.mock.method(phone, 'carry');
+  const { photos } = phone.account();
+  await Promise.all([photos.uriOf(photo, 'full'), photos.uriOf(photo, 'full')]);
+  assert.equal(requests.callCount(), 1);
+});
