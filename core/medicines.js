@@ -2,7 +2,10 @@
 import { normaliseText } from './text.js';
 import { DAY, MINUTE, toMs } from './time.js';
 
-const normaliseName = (name) => normaliseText(name ?? '').replace(/\s+/g, ' ').trim();
+const normaliseName = (name) =>
+  normaliseText(name ?? '')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** A listed medicine such as `Calpol (paracetamol)` also answers to each half of its name. */
 const namesOf = ({ medicineName, medicineCode }) => {
@@ -53,7 +56,9 @@ const lastSet = (field, doses) => doses.find((dose) => dose[field])?.[field] ?? 
  * then the rest of what the search `found`.
  */
 export const suggestMedicines = (typed, doses, found) => {
-  const own = doses.filter(({ medicineName }) => normaliseName(medicineName).includes(normaliseName(typed)));
+  const own = doses.filter(({ medicineName }) =>
+    normaliseName(medicineName).includes(normaliseName(typed)),
+  );
   const listed = found.map(({ name, code }) => ({ medicineName: name, medicineCode: code }));
   const byName = new Map();
   for (const medicine of [...own, ...listed]) {

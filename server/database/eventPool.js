@@ -1,6 +1,9 @@
 import { Client } from 'pg';
 import { buildConnectionOptions } from './connect.js';
 
+// The adapter delivers an event locally only after its NOTIFY settles, so a stalled one must fail.
+const NOTIFY_TIMEOUT_MS = 5000;
+
 // Not pooled: the adapter never releases a client that has dropped or is still connecting.
 const createListener = (config, onError) => {
   let currentClient = null;
@@ -24,14 +27,19 @@ const createNotifier = (config, onError) => {
   let isEnded = false;
 
   const openClient = () => {
-    const client = new Client({ ...buildConnectionOptions(config), pipeline: true });
+    const client = new Client({
+      ...buildConnectionOptions(config),
+      pipeline: true,
+      query_timeout: NOTIFY_TIMEOUT_MS,
+    });
     const discardClient = (error) => {
       if (currentClient !== client) return;
       currentClient = null;
       client.end();
       onError(error);
     };
-    client.on('error', discardClient).connect().catch(discardClient);
+    client.on('error', discardClient);
+    client.connect().catch(discardClient);
     return client;
   };
 

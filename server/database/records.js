@@ -14,9 +14,9 @@ const NEW_ROWS_SQL = `
   SELECT record.*
   FROM lock,
     jsonb_array_elements(?) WITH ORDINALITY AS input(fields, ordinal),
-    jsonb_build_object('syncedAt', clock - (? - ordinal) * interval '1 ms') AS tick,
-    jsonb_populate_record(NULL::??, fields || tick) AS record
-  WHERE clock IS NOT NULL`;
+    jsonb_build_object('syncedAt', lock.clock - (? - input.ordinal) * interval '1 ms') AS tick,
+    jsonb_populate_record(NULL::??, input.fields || tick) AS record
+  WHERE lock.clock IS NOT NULL`;
 
 /**
  * Runs `lockQuery` and inserts `records` in one statement, so the lock spans no round trip.

@@ -2,23 +2,24 @@ import { merge } from '@cradlenote/core/merging.js';
 import { toInstant } from '@cradlenote/core/time.js';
 import * as babies from '../database/babies.js';
 import { listTicks } from '../database/clock.js';
+import * as memberships from '../database/memberships.js';
 import * as records from '../database/records.js';
 import * as users from '../database/users.js';
 import { ApiError, idTaken } from '../errors.js';
+import { requireActive } from './access.js';
 import { versionFrom } from './versions.js';
 
-/** Returns the writes for which `step(write, index)` succeeds. The others get its ApiError. */
-export const attemptEach = (writes, step) =>
-  writes.filter((write, index) => {
+/** Calls `step(write, index)` for each write. An ApiError that it throws becomes `write.error`. */
+export const attemptEach = (writes, step) => {
+  for (const [index, write] of writes.entries()) {
     try {
       step(write, index);
-      return true;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       write.error = error;
-      return false;
     }
-  });
+  }
+};
 
 /** A diary day is identified by its baby and date, whatever id it was given. */
 const getRecordKey = (kind, { id, babyId, ownerId, date }) =>
@@ -50,8 +51,20 @@ const mergeWrites = async (trx, kind, writes, syncClock) => {
   await records.replace(trx, kind, [...recordsByKey.values()].filter(isChanged));
 };
 
+/**
+ * Returns the result of `attempt`, which is nullish if its lock query refused the caller. A refusal
+ * throws the membership's ApiError, or is retried if the membership has just become active.
+ */
+const runAsMember = async (connection, target, attempt) => {
+  const result = await attempt();
+  if (result) return result;
+  const { caller, babyId } = target;
+  requireActive(await memberships.find(connection, { babyId, userId: caller.userId }));
+  return runAsMember(connection, target, attempt);
+};
+
 /** Stores validated writes under the sync clock of their baby, or of the caller's private pages. */
-export const createRecordStore = ({ db, clock, access }) => {
+export const createRecordStore = ({ db, clock }) => {
   const buildLockQuery = (connection, { caller: { userId }, babyId }, ticks) => {
     const options = { babyId, userId, ticks, now: toInstant(clock.now()) };
     return babyId
@@ -59,38 +72,41 @@ export const createRecordStore = ({ db, clock, access }) => {
       : users.buildLockQuery(connection, options);
   };
 
-  /** Inserts the writes whose record is new, and returns the others. */
-  const insertNew = async (target, writes) => {
-    const { caller, kind, babyId } = target;
-    const versions = writes.map((write) => buildVersion(kind, write));
-    const lockQuery = buildLockQuery(db, target, writes.length);
-    const syncTimes = await records.insertNew(db, kind, versions, lockQuery);
-    if (!syncTimes) {
-      // This throws the reason for the refusal, unless the membership has just become active.
-      await access.requireMember(caller, babyId);
-      return insertNew(target, writes);
-    }
+  /** Inserts the writes whose record is new, and sets their `stored`. */
+  const insertWrites = async (connection, target, writes) => {
+    const versions = writes.map((write) => buildVersion(target.kind, write));
+    const lockQuery = buildLockQuery(connection, target, writes.length);
+    const syncTimes = await runAsMember(connection, target, () =>
+      records.insertNew(connection, target.kind, versions, lockQuery),
+    );
     for (const [index, syncedAt] of syncTimes.entries()) {
       if (syncedAt) writes[index].stored = { ...versions[index], syncedAt };
     }
-    return writes.filter(({ stored }) => !stored);
   };
 
-  const mergeExisting = (target, writes) => {
-    const { caller, kind, babyId } = target;
-    const mergeUnderLock = (trx, lock) => mergeWrites(trx, kind, writes, lock.clock);
-    if (babyId) return access.underLock(caller, babyId, mergeUnderLock, writes.length);
-    return db.transaction(async (trx) => {
+  const lockAndMergeWrites = async (trx, target, writes) => {
+    const syncClock = await runAsMember(trx, target, async () => {
       const [lock] = await buildLockQuery(trx, target, writes.length);
-      await mergeUnderLock(trx, lock);
+      return lock?.clock;
     });
+    await mergeWrites(trx, target.kind, writes, syncClock);
+  };
+
+  const upsertWrites = async (connection, target, writes) => {
+    await insertWrites(connection, target, writes);
+    const conflictingWrites = writes.filter(({ stored }) => !stored);
+    if (conflictingWrites.length === 0) return;
+    await connection.transaction((trx) => lockAndMergeWrites(trx, target, conflictingWrites));
   };
 
   return {
-    /** Takes writes with `value` and `serverFields`, and sets their `stored` and `lost`, or `error`. */
-    saveWrites: async (target, writes) => {
-      const conflictingWrites = await insertNew(target, writes);
-      if (conflictingWrites.length > 0) await mergeExisting(target, conflictingWrites);
-    },
+    /**
+     * Atomically stores `writes`, which have `value` and `serverFields`, and sets their `stored` and
+     * `lost`, or `error`. A single write is an insert or a merge, so it needs no outer transaction.
+     */
+    saveWrites: (target, writes) =>
+      writes.length === 1
+        ? upsertWrites(db, target, writes)
+        : db.transaction((trx) => upsertWrites(trx, target, writes)),
   };
 };

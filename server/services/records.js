@@ -6,9 +6,9 @@ import { listTrustedAuthorIds } from './restore.js';
 
 /** Writes entries, diary days and notebook records. A `babyId` of null means private pages. */
 export const createRecords = ({ db, clock, access, live }) => {
-  const recordStore = createRecordStore({ db, clock, access });
+  const recordStore = createRecordStore({ db, clock });
 
-  const check = ({ kind, babyId }, input) => {
+  const validateRecord = ({ kind, babyId }, input) => {
     const named = input?.constructor === Object ? { babyId, ...input } : input;
     const value = validate(KINDS[kind].check, named, clock.now());
     if (value.babyId !== babyId) throw invalidField('babyId', 'mismatch', "Not the batch's baby");
@@ -33,7 +33,10 @@ export const createRecords = ({ db, clock, access, live }) => {
   /** Returns a write for each of `inputs`, with its `stored` record or its `error`. */
   const writeRecords = async (target, inputs) => {
     const writes = inputs.map((input, index) => ({ input, index }));
-    const validWrites = attemptEach(writes, (write) => (write.value = check(target, write.input)));
+    attemptEach(writes, (write) => {
+      write.value = validateRecord(target, write.input);
+    });
+    const validWrites = writes.filter(({ error }) => !error);
     if (validWrites.length > 0) {
       await assignServerFields(target, validWrites);
       await recordStore.saveWrites(target, validWrites);
@@ -43,7 +46,7 @@ export const createRecords = ({ db, clock, access, live }) => {
     return writes;
   };
 
-  const nudge = ({ caller, babyId }) =>
+  const announceChanges = ({ caller, babyId }) =>
     babyId ? live.nudgeBaby(babyId) : live.nudgeUser(caller.userId);
 
   return {
@@ -53,7 +56,7 @@ export const createRecords = ({ db, clock, access, live }) => {
       if (error) throw error;
       const { event } = KINDS[target.kind];
       if (!lost && event) live.publish(event, stored);
-      else if (!lost) nudge(target);
+      else if (!lost) announceChanges(target);
       return stored;
     },
 

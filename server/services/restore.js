@@ -6,9 +6,9 @@ import * as photos from '../database/photos.js';
 import * as users from '../database/users.js';
 import { requireActive } from './access.js';
 
-const BELIEVED_FOR_MS = 90 * DAY;
+const RECOVERY_PERIOD_MS = 90 * DAY;
 
-const isRecovering = (restoredAt, now) => restoredAt && now - toMs(restoredAt) < BELIEVED_FOR_MS;
+const isRecovering = (restoredAt, now) => restoredAt && now - toMs(restoredAt) < RECOVERY_PERIOD_MS;
 
 /** Returns the ids of the users whom a phone may name as authors of a restored record. */
 export const listTrustedAuthorIds = async (db, babyId, now) =>

@@ -53,6 +53,17 @@ test("a stranger's batch is refused even if it has no valid entry", async () => 
   await refused(404, stranger.call('POST', '/entries/batch', { babyId: baby.id, entries: [{}] }));
 });
 
+test("a batch's inserts are rolled back if one of its edits fails", async () => {
+  const { owner, baby } = await backend.api.createFamily();
+  const storedEntry = await owner.put('entry', bottle(baby.id));
+  await backend.query("ALTER TABLE entries ADD CHECK (note <> 'injected fault')");
+  const failingEdit = { ...storedEntry, note: 'injected fault', updatedAt: minutesFromNow(1) };
+
+  await refused(500, owner.addEntries(baby.id, [bottle(baby.id), failingEdit]));
+
+  assert.deepEqual((await owner.history(baby.id)).entries, [storedEntry]);
+});
+
 test('a batch of inserts and edits is pulled as it was acknowledged', async () => {
   const { owner, baby } = await backend.api.createFamily();
   const storedEntry = await owner.put('entry', bottle(baby.id));

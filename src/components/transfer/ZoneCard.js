@@ -14,7 +14,7 @@ const ZoneCard = ({ timeZone, onChange }) => {
         <Row
           icon="earth"
           title={timeZone}
-          detail="The time zone of times that name none"
+          detail="Time zone, where the file gives none"
           onPress={() => setTyped(timeZone)}
         />
       </Card>
