@@ -186,7 +186,7 @@ test.each(['Graphs', 'Notebook', 'Diary', 'Settings'])('the %s tab renders', asy
   expect(await findByRole('heading', tabName)).toBeOnTheScreen();
 });
 
-test("every screen that can be pushed loads with the native modules", () => {
+test('every screen that can be pushed loads with the native modules', () => {
   const routes = { ...OPEN_ROUTES, ...USER_ROUTES, ...BABY_ROUTES, ...SHEET_ROUTES };
   for (const getComponent of Object.values(routes)) {
     expect(getComponent()).toEqual(expect.any(Function));
