@@ -1,4 +1,4 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  plugins: ['react-native-paper/babel'],
 };

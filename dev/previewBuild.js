@@ -1,11 +1,15 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { ROOT, setupError } from './environment.js';
 import { spawnExpo } from './expo.js';
 
 export const BUILD_FOLDER = path.join(ROOT, 'dev/dist');
+
+// Metro's default leaves a core idle, which on two cores nearly doubles the time of a cold build.
+const WORKER_COUNT = Math.min(availableParallelism(), 8);
 
 const SOURCES = [
   'App.js',
@@ -37,7 +41,8 @@ export const buildPreview = async () => {
   const stamp = path.join(BUILD_FOLDER, `${fingerprint()}.built`);
   if (existsSync(stamp)) return;
   console.log('Building the app for the browser…');
-  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', BUILD_FOLDER], {
+  const options = ['--output-dir', BUILD_FOLDER, '--max-workers', String(WORKER_COUNT)];
+  const expo = spawnExpo(['export', '--platform', 'web', ...options], {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const [exitCode] = await once(expo, 'exit');
