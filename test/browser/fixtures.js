@@ -26,6 +26,13 @@ const collectConsoleErrors = (page, consoleErrors) => {
   });
 };
 
+/** Runs in the page. Only the app's first load stores the session, so a sign-out survives a reload. */
+const storeSessionOnce = ({ user, accessToken, refreshToken }) => {
+  if (location.protocol !== 'http:' || localStorage.getItem('preferences.user') !== null) return;
+  localStorage.setItem('preferences.user', JSON.stringify(user));
+  localStorage.setItem('secrets.tokens', JSON.stringify({ accessToken, refreshToken }));
+};
+
 export const expectSynced = (phone) => expect(phone.syncBadge).toContainText('synced');
 
 export const test = baseTest.extend({
@@ -50,10 +57,13 @@ export const test = baseTest.extend({
     expect(consoleErrors).toEqual([]);
   },
 
-  /** Opens the app, signed out, in a new browser context. `time: null` keeps the real clock. */
+  /**
+   * Opens the app in a new browser context. It starts signed out, unless `session` is a response
+   * of POST /auth/login. `time: null` keeps the real clock.
+   */
   launchPhone: async ({ browser, stack, consoleErrors }, provide) => {
     const contexts = [];
-    await provide(async ({ time = toInstantToday('12:00'), ...contextOptions } = {}) => {
+    await provide(async ({ time = toInstantToday('12:00'), session, ...contextOptions } = {}) => {
       const context = await browser.newContext({
         ...PHONE_CONTEXT_OPTIONS,
         timezoneId: 'UTC',
@@ -65,6 +75,7 @@ export const test = baseTest.extend({
       const page = await context.newPage();
       collectConsoleErrors(page, consoleErrors);
       if (time) await page.clock.setFixedTime(time);
+      if (session) await page.addInitScript(storeSessionOnce, session);
       await page.goto(stack.appUrl);
       return {
         ...createDriver(page),
@@ -76,10 +87,10 @@ export const test = baseTest.extend({
   },
 
   /** Opens the app signed in as `parent`, and waits for its first sync. */
-  openPhone: ({ launchPhone }, provide) =>
-    provide(async (parent, options) => {
-      const phone = await launchPhone(options);
-      await phone.signIn(parent);
+  openPhone: ({ stack, launchPhone }, provide) =>
+    provide(async ({ email, password }, options) => {
+      const session = await stack.api.newCaller()('POST', '/auth/login', { email, password });
+      const phone = await launchPhone({ ...options, session });
       await expectSynced(phone);
       return phone;
     }),
