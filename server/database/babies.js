@@ -39,19 +39,19 @@ export const markDeleted = (db, id, deletedAt) => db('babies').where({ id }).upd
  * Locks a baby and moves its clock. Gives `{ clock, restoredAt, membership }`. FOR SHARE reads the
  * membership as it is once the lock is held, not as it was when the wait began.
  */
-export const lock = async (trx, { babyId, userId, now, ticks }) => {
+export const lock = async (trx, { babyId, userId, now }) => {
   const membership = ofThisBaby(trx)
     .where({ userId })
     .forShare()
     .select(trx.raw('to_json(memberships)'));
   const [locked] = await trx('babies')
     .where({ id: babyId })
-    .update(ticked(trx, now, ticks), ['clock', 'restoredAt', membership.as('membership')]);
+    .update(ticked(trx, now), ['clock', 'restoredAt', membership.as('membership')]);
   return locked;
 };
 
 /**
- * Builds a lock query for use outside a transaction, which changes nothing unless `userId` is an
+ * Builds a lock query that needs no rollback, since it changes nothing unless `userId` is an
  * active member. It returns `clock`, which is null if the membership ended during the lock wait.
  */
 export const buildLockQuery = (db, { babyId, userId, now, ticks }) => {

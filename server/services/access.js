@@ -14,16 +14,14 @@ export const requireActive = (membership) => {
 };
 
 export const createAccess = ({ db, clock }) => ({
-  requireMember: async ({ userId }, babyId) =>
-    requireActive(await memberships.find(db, { babyId, userId })),
+  /** A caller that holds a transaction passes it as `connection`, or it could exhaust the pool. */
+  requireMember: async ({ userId }, babyId, connection = db) =>
+    requireActive(await memberships.find(connection, { babyId, userId })),
 
-  /**
-   * Runs `work(trx, lock)` for a member, holding the baby's lock. Its clock has moved on by `ticks`
-   * milliseconds, the last of which is `lock.clock`.
-   */
-  underLock: ({ userId }, babyId, work, ticks = 1) =>
+  /** Runs `work(trx, lock)` for a member, after locking the baby and advancing its sync clock. */
+  underLock: ({ userId }, babyId, work) =>
     db.transaction(async (trx) => {
-      const lock = await babies.lock(trx, { babyId, userId, now: toInstant(clock.now()), ticks });
+      const lock = await babies.lock(trx, { babyId, userId, now: toInstant(clock.now()) });
       requireActive(lock?.membership);
       return work(trx, lock);
     }),

@@ -2,11 +2,9 @@ import { merge } from '@cradlenote/core/merging.js';
 import { toInstant } from '@cradlenote/core/time.js';
 import * as babies from '../database/babies.js';
 import { listTicks } from '../database/clock.js';
-import * as memberships from '../database/memberships.js';
 import * as records from '../database/records.js';
 import * as users from '../database/users.js';
 import { ApiError, idTaken } from '../errors.js';
-import { requireActive } from './access.js';
 import { versionFrom } from './versions.js';
 
 /** Calls `step(write, index)` for each write. An ApiError that it throws becomes `write.error`. */
@@ -51,20 +49,19 @@ const mergeWrites = async (trx, kind, writes, syncClock) => {
   await records.replace(trx, kind, [...recordsByKey.values()].filter(isChanged));
 };
 
-/**
- * Returns the result of `attempt`, which is nullish if its lock query refused the caller. A refusal
- * throws the membership's ApiError, or is retried if the membership has just become active.
- */
-const runAsMember = async (connection, target, attempt) => {
-  const result = await attempt();
-  if (result) return result;
-  const { caller, babyId } = target;
-  requireActive(await memberships.find(connection, { babyId, userId: caller.userId }));
-  return runAsMember(connection, target, attempt);
-};
-
 /** Stores validated writes under the sync clock of their baby, or of the caller's private pages. */
-export const createRecordStore = ({ db, clock }) => {
+export const createRecordStore = ({ db, clock, access }) => {
+  /**
+   * Returns the result of `attempt`, which is nullish if its lock query refused the caller. A
+   * refusal throws the membership's ApiError, or is retried if the membership has just become active.
+   */
+  const runAsMember = async (connection, target, attempt) => {
+    const result = await attempt();
+    if (result) return result;
+    await access.requireMember(target.caller, target.babyId, connection);
+    return runAsMember(connection, target, attempt);
+  };
+
   const buildLockQuery = (connection, { caller: { userId }, babyId }, ticks) => {
     const options = { babyId, userId, ticks, now: toInstant(clock.now()) };
     return babyId

@@ -6,7 +6,7 @@ import { listTrustedAuthorIds } from './restore.js';
 
 /** Writes entries, diary days and notebook records. A `babyId` of null means private pages. */
 export const createRecords = ({ db, clock, access, live }) => {
-  const recordStore = createRecordStore({ db, clock });
+  const recordStore = createRecordStore({ db, clock, access });
 
   const validateRecord = ({ kind, babyId }, input) => {
     const named = input?.constructor === Object ? { babyId, ...input } : input;
